@@ -1,0 +1,4 @@
+# Dates that a user enters once. Every task that names one in `inputField` counts from it.
+- id: move-in
+  label: Move-in date
+  eventName: move-in

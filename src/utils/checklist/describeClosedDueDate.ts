@@ -1,0 +1,33 @@
+import {
+  collectHolidayDates,
+  findBusinessDayOnOrAfter,
+  findBusinessDayOnOrBefore,
+  isBusinessDay,
+} from '../calendar/closedDays';
+import { formatLongDate, formatWeekday } from '../calendar/formatDate';
+import type { IsoDate } from '../calendar/isoDate';
+import type { Holiday } from '../content/holidaySchema';
+
+export type ClosedDayNotice = { title: string; message: string };
+
+/** Returns null if offices are open on `dueDate` or if it has passed. */
+export function describeClosedDueDate(
+  dueDate: IsoDate,
+  today: IsoDate,
+  holidays: readonly Holiday[],
+): ClosedDayNotice | null {
+  const holidayDates = collectHolidayDates(holidays);
+  if (dueDate < today || isBusinessDay(dueDate, holidayDates)) return null;
+
+  const holiday = holidays.find(({ date }) => date === dueDate);
+  const countryName = holiday?.country === 'DE' ? 'German' : 'US';
+  const title = holiday
+    ? `That’s ${holiday.name}, a ${countryName} holiday.`
+    : `That’s a ${formatWeekday(dueDate)}.`;
+
+  const lastOpenDate = findBusinessDayOnOrBefore(dueDate, holidayDates);
+  const lastOpenText = formatLongDate(lastOpenDate, today);
+  if (lastOpenDate >= today) return { title, message: `Go by ${lastOpenText}.` };
+  const nextOpenText = formatLongDate(findBusinessDayOnOrAfter(dueDate, holidayDates), today);
+  return { title, message: `The last open day was ${lastOpenText}. Offices reopen ${nextOpenText}.` };
+}

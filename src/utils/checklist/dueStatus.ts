@@ -1,0 +1,42 @@
+import { DEADLINE_WARNING_DAYS } from '../../config/checklistLimits';
+import { formatShortDate } from '../calendar/formatDate';
+import { countDaysBetween, type IsoDate } from '../calendar/isoDate';
+import { formatCount } from '../text/formatCount';
+import type { TaskSchedule } from './task';
+
+export type DueStatus = { text: string; urgency: 'overdue' | 'urgent' | 'normal' };
+
+/** True if a rule sets the task's due date, and no dependent task has pulled it earlier. */
+export function isDueOnDeadline({ dueDate, deadlineDate }: TaskSchedule): boolean {
+  return deadlineDate !== null && deadlineDate === dueDate;
+}
+
+function describeDeadline(deadlineDate: IsoDate, today: IsoDate): DueStatus {
+  const remainingDayCount = countDaysBetween(today, deadlineDate);
+  const dateText = formatShortDate(deadlineDate, today);
+  if (remainingDayCount < 0) return { text: `Deadline missed · ${dateText}`, urgency: 'overdue' };
+  if (remainingDayCount === 0) return { text: 'Deadline today', urgency: 'urgent' };
+  if (remainingDayCount > DEADLINE_WARNING_DAYS) return { text: `Deadline ${dateText}`, urgency: 'urgent' };
+  return { text: `Deadline ${dateText} · ${formatCount(remainingDayCount, 'day')} left`, urgency: 'urgent' };
+}
+
+/** Describes an open task's date as of `today`. Returns null for an undated task. */
+export function describeDueStatus(
+  task: TaskSchedule,
+  today: IsoDate,
+  planStartDate: IsoDate,
+): DueStatus | null {
+  const { dueDate, deadlineDate } = task;
+  if (dueDate === null) return null;
+  if (deadlineDate !== null && (deadlineDate === dueDate || dueDate < today)) {
+    return describeDeadline(deadlineDate, today);
+  }
+  // A missed deadline pulled this suggestion before the plan's start; the user never had that date to meet.
+  if (task.isBeforePlanStart && dueDate < planStartDate)
+    return { text: 'As soon as you can', urgency: 'normal' };
+  if (dueDate < today) {
+    return { text: `${formatCount(countDaysBetween(dueDate, today), 'day')} overdue`, urgency: 'overdue' };
+  }
+  if (dueDate === today) return { text: 'Due today', urgency: 'urgent' };
+  return { text: formatShortDate(dueDate, today), urgency: 'normal' };
+}

@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import {
+  idSchema,
+  optionalIdListSchema,
+  phasesSchema,
+  sourceEntries,
+  statusesSchema,
+  textSchema,
+} from './fieldSchemas';
+
+export const guideSchema = v.strictObject({
+  id: idSchema,
+  title: textSchema,
+  phases: phasesSchema,
+  statuses: statusesSchema,
+  taskIds: optionalIdListSchema,
+  body: textSchema,
+  ...sourceEntries,
+});
+
+export const guideContentSchema = v.object({ guides: v.array(guideSchema) });
+
+export type Guide = v.InferOutput<typeof guideSchema>;
+export type GuideContent = v.InferOutput<typeof guideContentSchema>;
