@@ -1,0 +1,1 @@
+export type BackupDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CommunityDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ContentDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MoneyDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PairingDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ReminderDependencies = Record<never, never>;

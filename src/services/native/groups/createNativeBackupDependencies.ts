@@ -1,0 +1,5 @@
+import type { BackupDependencies } from '../../device/groups/backupDependencies';
+
+export function createNativeBackupDependencies(): BackupDependencies {
+  return {};
+}

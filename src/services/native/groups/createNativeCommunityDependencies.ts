@@ -1,0 +1,5 @@
+import type { CommunityDependencies } from '../../device/groups/communityDependencies';
+
+export function createNativeCommunityDependencies(): CommunityDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ContentDependencies } from '../../device/groups/contentDependencies';
+
+export function createNativeContentDependencies(): ContentDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MoneyDependencies } from '../../device/groups/moneyDependencies';
+
+export function createNativeMoneyDependencies(): MoneyDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PairingDependencies } from '../../device/groups/pairingDependencies';
+
+export function createNativePairingDependencies(): PairingDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderDependencies } from '../../device/groups/reminderDependencies';
+
+export function createNativeReminderDependencies(): ReminderDependencies {
+  return {};
+}

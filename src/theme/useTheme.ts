@@ -1,0 +1,22 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkColors, lightColors, type Colors } from './colors';
+
+type Theme = { colors: Colors; isDark: boolean };
+
+const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
+const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Creates the light and dark style sheets once and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(createStyles(lightColors));
+  const darkStyles = StyleSheet.create(createStyles(darkColors));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
