@@ -1,0 +1,1 @@
+export { HouseholdFormScreen as default } from '../../../src/components/household/HouseholdFormScreen';

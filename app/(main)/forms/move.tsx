@@ -1,0 +1,1 @@
+export { MoveFormScreen as default } from '../../../src/components/household/MoveFormScreen';

@@ -1,0 +1,1 @@
+export { DateStep as default } from '../../src/components/onboarding/DateStep';

@@ -1,0 +1,1 @@
+export { HouseholdStep as default } from '../../src/components/onboarding/HouseholdStep';

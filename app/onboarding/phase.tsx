@@ -1,0 +1,1 @@
+export { PhaseStep as default } from '../../src/components/onboarding/PhaseStep';

@@ -1,0 +1,1 @@
+export { ReminderStep as default } from '../../src/components/onboarding/ReminderStep';

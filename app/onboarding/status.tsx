@@ -1,0 +1,1 @@
+export { StatusStep as default } from '../../src/components/onboarding/StatusStep';

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import type { ReactNode } from 'react';
+import { HOME_TASK_COUNT } from '../../config/checklistLimits';
+import { useChecklist } from '../../services/checklist/checklistQueries';
+import { listDueTasks, listUpcomingTasks } from '../../utils/checklist/rankTasks';
+import { TaskRow } from '../checklist/TaskRow';
+import { useTaskStatusContext } from '../checklist/useTaskStatusContext';
+import { useTaskToggle } from '../checklist/useTaskToggle';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+/** The tasks that are due, or else the next useful ones. */
+export function TodayTasks(): ReactNode {
+  const { tasks } = useChecklist();
+  const statusContext = useTaskStatusContext();
+  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: true });
+  const dueTasks = listDueTasks(tasks, statusContext.today);
+  const listedTasks = dueTasks.length > 0 ? dueTasks : listUpcomingTasks(tasks, statusContext.today);
+
+  if (listedTasks.length === 0) {
+    return (
+      <Section
+        title="All done"
+        action={{ label: 'Add a task', onPress: () => router.navigate('/forms/task') }}
+      >
+        <RowGroup>
+          <ListRow
+            icon={PartyPopper}
+            tone="warning"
+            title="Alles erledigt!"
+            subtitle="Every task on your checklist is taken care of."
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  const hiddenDueCount = dueTasks.length - HOME_TASK_COUNT;
+  return (
+    <Section
+      title={dueTasks.length > 0 ? 'Today' : 'Up next'}
+      action={{
+        label: hiddenDueCount > 0 ? `${hiddenDueCount} more` : 'All tasks',
+        onPress: () => router.navigate('/checklist'),
+      }}
+    >
+      <RowGroup>
+        {listedTasks.slice(0, HOME_TASK_COUNT).map((task) => (
+          <TaskRow key={task.id} task={task} statusContext={statusContext} onToggle={toggleTask} />
+        ))}
+      </RowGroup>
+      {blockedTaskDialog}
+    </Section>
+  );
+}

@@ -1,0 +1,12 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactNode } from 'react';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { useToday } from '../../services/time/useClockValue';
+import type { IsoDate } from '../../utils/calendar/isoDate';
+import { describeClosedDueDate } from '../../utils/checklist/describeClosedDueDate';
+import { Banner } from '../ui/Banner';
+
+export function ClosedDayBanner({ dueDate }: { dueDate: IsoDate }): ReactNode {
+  const notice = describeClosedDueDate(dueDate, useToday(), useContentQuery().holidays);
+  return notice && <Banner icon={CalendarOff} {...notice} />;
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { useToday } from '../../services/time/useClockValue';
+import { formatMediumDate } from '../../utils/calendar/formatDate';
+import { listTaskDateRows } from '../../utils/checklist/listTaskDateRows';
+import type { Task } from '../../utils/checklist/task';
+import { URGENCY_COLORS } from '../checklist/urgencyColors';
+import { AppText } from '../ui/AppText';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { ClosedDayBanner } from './ClosedDayBanner';
+import { InputDateRow } from './InputDateRow';
+import { RenewalRow } from './RenewalRow';
+
+export function TaskDates({ task }: { task: Task }): ReactNode {
+  const { household, inputDates } = useChecklist();
+  const today = useToday();
+  const inputField = useContentQuery().inputFields.find(({ id }) => id === task.template?.inputField);
+  const inputDate = inputField ? (inputDates[inputField.id] ?? null) : null;
+  const isOpen = task.state === 'open';
+  const dateRows = isOpen ? listTaskDateRows(task, { move: household, inputField, inputDate, today }) : [];
+  return (
+    <>
+      <RowGroup>
+        {inputField && <InputDateRow inputField={inputField} date={inputDate} />}
+        {inputField?.isRecurring && task.state === 'done' && (
+          <RenewalRow inputField={inputField} date={inputDate} />
+        )}
+        {dateRows.map(({ label, explanation, date, status }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={explanation}
+            value={
+              date !== null && (
+                <View style={styles.date}>
+                  <AppText variant="bodyStrong">{formatMediumDate(date, today)}</AppText>
+                  {status && (
+                    <AppText variant="secondaryStrong" color={URGENCY_COLORS[status.urgency]}>
+                      {status.text}
+                    </AppText>
+                  )}
+                </View>
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      {isOpen && task.dueDate !== null && <ClosedDayBanner dueDate={task.dueDate} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ date: { alignItems: 'flex-end', maxWidth: '100%' } });

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/dimensions';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  /** A string, or nested AppText for mixed colors. */
+  subtitle?: ReactNode;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** An amount or badge beside the text. It moves below the text when the two do not fit. */
+  value?: ReactNode;
+  /** Replaces the chevron that a pressable row has by default. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  accessibilityLabel,
+}: ListRowProps): ReactNode {
+  const hasChevron = onPress !== undefined && trailing === undefined;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="bodyMedium">{title}</AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value}
+      </View>
+      {hasChevron ? <Icon icon={ChevronRight} color="control" /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});
