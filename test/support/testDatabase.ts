@@ -1,0 +1,36 @@
+import initSqlJs from 'sql.js';
+import { createFakeClock } from '../../dev/fakes/fakeClock';
+import { createFakeFileStore } from '../../dev/fakes/fakeFileStore';
+import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
+import { webCryptoRandomSource } from '../../dev/fakes/webCryptoRandomSource';
+import { migrateDatabase } from '../../src/services/database/migrateDatabase';
+
+export const DEFAULT_TEST_TIME = '2027-01-09T10:00+01:00';
+
+export async function openEmptyDatabase() {
+  const sqlJs = await initSqlJs();
+  return createSqlJsDatabase(new sqlJs.Database());
+}
+
+export async function openMigratedDatabase() {
+  const database = await openEmptyDatabase();
+  migrateDatabase(database);
+  return database;
+}
+
+/** The dependencies of a repository. Imports no React Native, so it works in the node project and benchmarks. */
+export async function createStorageDependencies(now = DEFAULT_TEST_TIME) {
+  const clock = createFakeClock();
+  clock.setTime(now);
+  return {
+    database: await openMigratedDatabase(),
+    clock,
+    randomSource: webCryptoRandomSource,
+    fileStore: createFakeFileStore(),
+  };
+}
+
+/** Makes SQLite reject every write. */
+export function rejectDatabaseWrites(database) {
+  database.executeScript('PRAGMA query_only = ON');
+}
