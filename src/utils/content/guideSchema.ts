@@ -7,6 +7,7 @@ import {
   statusesSchema,
   textSchema,
 } from './fieldSchemas';
+import { synonymGroupSchema } from './synonymSchema';
 
 export const guideSchema = v.strictObject({
   id: idSchema,
@@ -14,11 +15,15 @@ export const guideSchema = v.strictObject({
   phases: phasesSchema,
   statuses: statusesSchema,
   taskIds: optionalIdListSchema,
+  placeIds: optionalIdListSchema,
   body: textSchema,
   ...sourceEntries,
 });
 
-export const guideContentSchema = v.object({ guides: v.array(guideSchema) });
+export const guideContentSchema = v.object({
+  guides: v.array(guideSchema),
+  synonyms: v.array(synonymGroupSchema),
+});
 
 export type Guide = v.InferOutput<typeof guideSchema>;
 export type GuideContent = v.InferOutput<typeof guideContentSchema>;

@@ -1,0 +1,83 @@
+import type { SearchOptions } from 'minisearch';
+import { listInflections, listSpellings, listTranspositions, splitWords } from './searchTerms';
+import { STOP_WORDS } from './stopWords';
+import type { TextIndex } from './textIndex';
+
+/** `allWords` filters a list. `bestMatches` answers a question, whose words need not all occur. */
+export type MatchMode = 'allWords' | 'bestMatches';
+
+type TermLookup = { terms: string[]; weight: number; options?: SearchOptions };
+type ScoreByItemIndex = Map<number, number>;
+
+const FIELD_BOOSTS = { title: 4, keywords: 3, summary: 1.5, body: 0.6 };
+const INFLECTION_WEIGHT = 0.9;
+const SYNONYM_WEIGHT = 0.7;
+const MIN_TYPO_WORD_LENGTH = 4;
+/** Bounds the work for pasted text. */
+const MAX_QUERY_WORD_COUNT = 16;
+/** `bestMatches` drops results that score below this share of the top score. */
+const MIN_RELATIVE_SCORE = 0.12;
+
+/** Stop words count only in a query that has no other word. */
+function listQueryWords(query: string): string[] {
+  const words = [...new Set(splitWords(query))];
+  const subjectWords = words.filter((word) => !STOP_WORDS.has(word));
+  return (subjectWords.length > 0 ? subjectWords : words).slice(0, MAX_QUERY_WORD_COUNT);
+}
+
+/** Gives each item the score of its best match, so that containing several synonyms earns nothing extra. */
+function scoreLookups<Item>({ miniSearch }: TextIndex<Item>, lookups: TermLookup[]): ScoreByItemIndex {
+  const scores: ScoreByItemIndex = new Map();
+  const searchedTerms = new Set<string>();
+  for (const { terms, weight, options } of lookups) {
+    for (const term of terms) {
+      if (searchedTerms.has(term)) continue;
+      searchedTerms.add(term);
+      for (const result of miniSearch.search(term, { boost: FIELD_BOOSTS, ...options })) {
+        const itemIndex = Number(result.id);
+        scores.set(itemIndex, Math.max(scores.get(itemIndex) ?? 0, result.score * weight));
+      }
+    }
+  }
+  return scores;
+}
+
+function scoreWord<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+  const spellings = listSpellings(word);
+  const inflections = spellings.flatMap(listInflections);
+  const synonyms = [...spellings, ...inflections].flatMap((term) => index.synonymsByTerm.get(term) ?? []);
+  const prefixOptions = word.length <= 2 ? { prefix: true, fields: ['title', 'keywords'] } : { prefix: true };
+  const scores = scoreLookups(index, [
+    { terms: spellings, weight: 1, options: prefixOptions },
+    { terms: inflections, weight: INFLECTION_WEIGHT },
+    { terms: synonyms, weight: SYNONYM_WEIGHT },
+  ]);
+  // A number that differs by one digit is another form, building or phone number, not a typo.
+  if (scores.size > 0 || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) return scores;
+  return scoreLookups(index, [
+    { terms: spellings, weight: 1, options: { fuzzy: 1, weights: { fuzzy: 1, prefix: 0 } } },
+    { terms: spellings.flatMap(listTranspositions), weight: 1 },
+  ]);
+}
+
+/** Returns the matching items, best first. A query without letters or digits matches nothing. */
+export function searchTextIndex<Item>(index: TextIndex<Item>, query: string, matchMode: MatchMode): Item[] {
+  const words = listQueryWords(query);
+  const matches = new Map<number, { scoreSum: number; wordCount: number }>();
+  for (const word of words) {
+    scoreWord(index, word).forEach((score, itemIndex) => {
+      const { scoreSum = 0, wordCount = 0 } = matches.get(itemIndex) ?? {};
+      matches.set(itemIndex, { scoreSum: scoreSum + score, wordCount: wordCount + 1 });
+    });
+  }
+  const rankedMatches = [...matches]
+    .map(([itemIndex, { scoreSum, wordCount }]) => ({ itemIndex, wordCount, score: scoreSum * wordCount }))
+    .sort((left, right) => right.score - left.score || left.itemIndex - right.itemIndex);
+  const minScore = (rankedMatches[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+  return rankedMatches
+    .filter((match) =>
+      matchMode === 'allWords' ? match.wordCount === words.length : match.score >= minScore,
+    )
+    .map(({ itemIndex }) => index.items[itemIndex])
+    .filter((item) => item !== undefined);
+}

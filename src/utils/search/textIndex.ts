@@ -1,0 +1,61 @@
+import MiniSearch from 'minisearch';
+import { listSpellings, splitWords } from './searchTerms';
+import { STOP_WORDS } from './stopWords';
+
+/** An item's searchable text, in descending order of weight. */
+export type SearchFields = { title: string; keywords?: string; summary?: string; body?: string };
+
+export type TextIndex<Item> = {
+  items: readonly Item[];
+  getFields: (item: Item) => SearchFields;
+  synonymsByTerm: ReadonlyMap<string, string[]>;
+  /** A document's id is its index in `items`. */
+  miniSearch: MiniSearch<SearchFields & { id: number }>;
+};
+
+/** Sized so that one slice takes a fraction of a frame without a JIT. */
+const SLICE_CHARACTER_COUNT = 4000;
+
+function mapSynonyms(synonymGroups: readonly string[][]): Map<string, string[]> {
+  const synonymsByTerm = new Map<string, string[]>();
+  for (const words of synonymGroups) {
+    const terms = splitWords(words.join(' ')).flatMap(listSpellings);
+    for (const term of terms) synonymsByTerm.set(term, terms.concat(synonymsByTerm.get(term) ?? []));
+  }
+  return synonymsByTerm;
+}
+
+/** A title keeps its stop words, so that a name such as "The Who" can be found. */
+function tokenizeField(text: string, fieldName?: string): string[] {
+  const words = [...new Set(splitWords(text))];
+  return fieldName === 'title' ? words : words.filter((word) => !STOP_WORDS.has(word));
+}
+
+/** Returns an empty index. Fill it with `indexNextSlice`. */
+export function createTextIndex<Item>(
+  items: readonly Item[],
+  getFields: (item: Item) => SearchFields,
+  synonymGroups: readonly string[][],
+): TextIndex<Item> {
+  const miniSearch = new MiniSearch<SearchFields & { id: number }>({
+    fields: ['title', 'keywords', 'summary', 'body'],
+    tokenize: tokenizeField,
+    processTerm: listSpellings,
+  });
+  return { items, getFields, synonymsByTerm: mapSynonyms(synonymGroups), miniSearch };
+}
+
+export function isIndexComplete<Item>({ items, miniSearch }: TextIndex<Item>): boolean {
+  return miniSearch.documentCount === items.length;
+}
+
+/** Indexes the next items until their text reaches SLICE_CHARACTER_COUNT. */
+export function indexNextSlice<Item>({ items, getFields, miniSearch }: TextIndex<Item>): void {
+  let characterCount = 0;
+  for (const item of items.slice(miniSearch.documentCount)) {
+    const fields = getFields(item);
+    miniSearch.add({ ...fields, id: miniSearch.documentCount });
+    characterCount += Object.values(fields).join('').length;
+    if (characterCount >= SLICE_CHARACTER_COUNT) return;
+  }
+}
