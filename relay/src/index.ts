@@ -1,0 +1,4 @@
+import { openPostgresEnvelopeStore } from './postgres/postgresEnvelopeStore';
+import { runRelay } from './runRelay';
+
+runRelay({ openEnvelopeStore: openPostgresEnvelopeStore });
