@@ -11,7 +11,6 @@ export function createFakePrinter(fileStore: FileStore): FakePrinter {
     async writePdf(html, outputPath) {
       fileStore.writeFile(outputPath, html);
       this.renderedHtml.push(html);
-      return { pageCount: 1 };
     },
     async printPdf(path) {
       this.printedPaths.push(path);
