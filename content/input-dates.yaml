@@ -2,3 +2,6 @@
 - id: move-in
   label: Move-in date
   eventName: move-in
+- id: goods-delivery
+  label: Household goods delivery date
+  eventName: delivery
