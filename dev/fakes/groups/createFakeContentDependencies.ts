@@ -1,8 +1,8 @@
-import type { ContentDependencies } from '../../../src/services/device/groups/contentDependencies';
+import { createFakeContentClient, type FakeContentClient } from '../fakeContentClient';
 import type { FakeCoreDependencies } from './createFakeCoreDependencies';
 
-export type FakeContentDependencies = ContentDependencies;
+export type FakeContentDependencies = { contentClient: FakeContentClient };
 
 export function createFakeContentDependencies(_core: FakeCoreDependencies): FakeContentDependencies {
-  return {};
+  return { contentClient: createFakeContentClient() };
 }

@@ -1,1 +1,3 @@
-export type ContentDependencies = Record<never, never>;
+import type { ContentClient } from '../contentClient';
+
+export type ContentDependencies = { contentClient: ContentClient };
