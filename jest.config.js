@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_ONLY_PACKAGES = ['lucide-react-native', 'supercluster', 'kdbush', '@shopify/flash-list'];
-const DATE_RULE_TESTS = '<rootDir>/test/utils/{calendar,checklist,claims,letters,reminders}/**/*.test.ts';
+const DATE_RULE_TESTS = '**/test/utils/{calendar,checklist,claims,letters,reminders}/**/*.test.ts';
 
 const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
 const [transformAllowlist, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
