@@ -8,7 +8,10 @@ for (const platform of ['ios', 'android']) {
     .filter((fileName) => fileName.endsWith('.hbc.map'))
     .flatMap((fileName) => JSON.parse(readFileSync(`${bundleDirectory}/${fileName}`, 'utf8')).sources);
 
-  assert.ok(sourcePaths.includes('/index.ts'), `platform=${platform}: the source map does not list /index.ts`);
+  assert.ok(
+    sourcePaths.includes('/index.ts'),
+    `platform=${platform}: the source map does not list /index.ts`,
+  );
   const forbiddenPaths = sourcePaths.filter((sourcePath) => /^\/(dev|test)\//.test(sourcePath));
   assert.deepEqual(forbiddenPaths, []);
   console.log(`${platform}: ${sourcePaths.length} sources, none from dev/ or test/`);

@@ -30,7 +30,9 @@ async function renderIcons(executablePath: string | undefined): Promise<void> {
   const browser = await chromium.launch({ executablePath });
   for (const { fileName, pixelSize, viewBox, content } of ICONS) {
     const page = await browser.newPage({ viewport: { width: pixelSize, height: pixelSize } });
-    await page.setContent(`<body style="margin:0"><svg display="block" viewBox="${viewBox}">${content}</svg>`);
+    await page.setContent(
+      `<body style="margin:0"><svg display="block" viewBox="${viewBox}">${content}</svg>`,
+    );
     await page.screenshot({ path: `assets/${fileName}`, omitBackground: true });
   }
   await browser.close();

@@ -23,7 +23,8 @@ function createTaskText({ body = 'Body', ...fields } = {}) {
 }
 
 function buildWithTasks(textsById) {
-  for (const [id, text] of Object.entries(textsById)) writeFileSync(path.join(addedTaskDirectory, `${id}.md`), text);
+  for (const [id, text] of Object.entries(textsById))
+    writeFileSync(path.join(addedTaskDirectory, `${id}.md`), text);
   return buildBundle(contentDirectory);
 }
 
@@ -42,9 +43,16 @@ test.each([
   ['a missing source', { sourceIds: undefined }, 'sourceIds', 'Required field is missing'],
   ['an unknown source', { sourceIds: ['absent'] }, 'sourceIds', 'Unknown id "absent" in sources'],
   ['a misspelled field', { isDeadlin: true }, 'isDeadlin', 'Unknown field; check its spelling'],
-  ['a deadline without a rule', { isDeadline: true }, 'dueRule', 'Required when isDeadline or notBeforeOffsetDays is set'],
+  [
+    'a deadline without a rule',
+    { isDeadline: true },
+    'dueRule',
+    'Required when isDeadline or notBeforeOffsetDays is set',
+  ],
 ])('names the file and field of %s', (_description, fields, field, message) => {
-  expect(buildWithTasks({ a: createTaskText(fields) }).errors).toEqual([{ file: 'tasks/unsorted/a.md', field, message }]);
+  expect(buildWithTasks({ a: createTaskText(fields) }).errors).toEqual([
+    { file: 'tasks/unsorted/a.md', field, message },
+  ]);
 });
 
 test('names both files of a duplicate id', () => {
@@ -58,9 +66,16 @@ test('names both files of a duplicate id', () => {
 });
 
 test('names the tasks of a dependency cycle', () => {
-  const { errors } = buildWithTasks({ a: createTaskText({ dependsOn: ['b'] }), b: createTaskText({ dependsOn: ['a'] }) });
+  const { errors } = buildWithTasks({
+    a: createTaskText({ dependsOn: ['b'] }),
+    b: createTaskText({ dependsOn: ['a'] }),
+  });
 
-  expect(errors).toContainEqual({ file: 'tasks/unsorted/a.md', field: 'dependsOn', message: 'Dependency cycle: a -> b -> a' });
+  expect(errors).toContainEqual({
+    file: 'tasks/unsorted/a.md',
+    field: 'dependsOn',
+    message: 'Dependency cycle: a -> b -> a',
+  });
 });
 
 test('reports a task that is due before its dependency', () => {
@@ -69,11 +84,15 @@ test('reports a task that is due before its dependency', () => {
     b: createTaskText({ dueRule: { relativeTo: 'keyDate', offsetDays: 4 }, dependsOn: ['a'] }),
   });
 
-  expect(errors).toEqual([{ file: 'tasks/unsorted/b.md', field: 'dueRule', message: 'Due before its dependency "a"' }]);
+  expect(errors).toEqual([
+    { file: 'tasks/unsorted/b.md', field: 'dueRule', message: 'Due before its dependency "a"' },
+  ]);
 });
 
 test('names the file of a YAML syntax error', () => {
-  expect(buildWithTasks({ a: '---\ntitle: [\n---\nBody' }).errors).toMatchObject([{ file: 'tasks/unsorted/a.md', field: 'syntax' }]);
+  expect(buildWithTasks({ a: '---\ntitle: [\n---\nBody' }).errors).toMatchObject([
+    { file: 'tasks/unsorted/a.md', field: 'syntax' },
+  ]);
 });
 
 test('reads a file saved with a byte-order mark and CRLF line ends like a plain one', () => {

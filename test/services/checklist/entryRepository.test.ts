@@ -1,5 +1,10 @@
 import { MAX_ENTRY_TABLE_BYTES } from '../../../src/config/checklistLimits';
-import { findEntry, upsertEntry, writeEntry, writeEntryWithinLimit } from '../../../src/services/checklist/entryRepository';
+import {
+  findEntry,
+  upsertEntry,
+  writeEntry,
+  writeEntryWithinLimit,
+} from '../../../src/services/checklist/entryRepository';
 import { createStorageDependencies } from '../../support/testDatabase';
 
 const FUTURE_HLC = 9_000_000_000_000;

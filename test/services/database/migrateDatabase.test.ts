@@ -22,7 +22,9 @@ test('keeps the previous schema if a later migration fails', async () => {
   const database = await openEmptyDatabase();
   migrateDatabase(database, [CREATE_FIRST_TABLE]);
 
-  expect(() => migrateDatabase(database, [CREATE_FIRST_TABLE, CREATE_SECOND_TABLE, 'INVALID'])).toThrow('syntax error');
+  expect(() => migrateDatabase(database, [CREATE_FIRST_TABLE, CREATE_SECOND_TABLE, 'INVALID'])).toThrow(
+    'syntax error',
+  );
 
   expect(describeSchema(database)).toEqual({ version: 1, tableNames: ['first_table'] });
 });

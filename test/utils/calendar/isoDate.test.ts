@@ -14,6 +14,9 @@ test('formats a date as the same day in every time zone', () => {
   expect(formatLongDate('2027-03-01')).toBe('Mon, March 1');
 });
 
-test.each(['2027-02-29', '2027-13-01', '2027-3-1', '03/01/2027', '2027-03-01T00:00Z', ''])('rejects %j as a date', (text) => {
-  expect(v.is(isoDateSchema, text)).toBe(false);
-});
+test.each(['2027-02-29', '2027-13-01', '2027-3-1', '03/01/2027', '2027-03-01T00:00Z', ''])(
+  'rejects %j as a date',
+  (text) => {
+    expect(v.is(isoDateSchema, text)).toBe(false);
+  },
+);

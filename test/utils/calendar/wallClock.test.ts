@@ -5,7 +5,10 @@ test('germanTimeZone agrees with the IANA database for every hour of 2027 and 20
   const berlinClock = createFakeClock();
   const timestampsMs = Array.from({ length: 731 * 24 }, (_, hourIndex) => Date.UTC(2027, 0, 1, hourIndex));
 
-  const mismatches = timestampsMs.filter((timestampMs) => germanTimeZone.getUtcOffsetMinutes(timestampMs) !== berlinClock.getUtcOffsetMinutes(timestampMs));
+  const mismatches = timestampsMs.filter(
+    (timestampMs) =>
+      germanTimeZone.getUtcOffsetMinutes(timestampMs) !== berlinClock.getUtcOffsetMinutes(timestampMs),
+  );
 
   expect(mismatches).toEqual([]);
 });
@@ -19,6 +22,10 @@ test.each([
   expect(convertToTimestampMs({ date, time }, germanTimeZone)).toBe(Date.parse(expectedTimestamp));
 });
 
-test.each([['00:05', '12:05 AM'], ['12:00', '12:00 PM'], ['22:30', '10:30 PM']])('formats %s as %s', (time, expectedText) => {
+test.each([
+  ['00:05', '12:05 AM'],
+  ['12:00', '12:00 PM'],
+  ['22:30', '10:30 PM'],
+])('formats %s as %s', (time, expectedText) => {
   expect(formatClockTime(time)).toBe(expectedText);
 });

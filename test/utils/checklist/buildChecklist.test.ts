@@ -39,7 +39,9 @@ describe('phase change', () => {
   });
 
   test('drops a deadline that was done before the change', () => {
-    expect(buildTasks([allowance], { move, values: moveInValue, earlierValues: { 'task/allowance/state': DONE } })).toEqual([]);
+    expect(
+      buildTasks([allowance], { move, values: moveInValue, earlierValues: { 'task/allowance/state': DONE } }),
+    ).toEqual([]);
   });
 
   test('keeps a deadline that is done after the change', () => {
@@ -92,7 +94,12 @@ describe('entry values', () => {
   test('returns null if the move entry is not JSON', () => {
     const entries = [{ key: 'household/move', value: '{', hlc: 1 }];
 
-    expect(buildChecklist({ tasks: [], inputFields: [] }, entries, { deviceId: 'own-device', partnerDeviceId: null })).toBeNull();
+    expect(
+      buildChecklist({ tasks: [], inputFields: [] }, entries, {
+        deviceId: 'own-device',
+        partnerDeviceId: null,
+      }),
+    ).toBeNull();
   });
 
   test('omits a deleted custom task', () => {

@@ -1,6 +1,11 @@
 import { describeDueStatus } from '../../../src/utils/checklist/dueStatus';
 
-const SUGGESTION = { dueDate: '2027-05-30', deadlineDate: null, notBeforeDate: null, isBeforePlanStart: false };
+const SUGGESTION = {
+  dueDate: '2027-05-30',
+  deadlineDate: null,
+  notBeforeDate: null,
+  isBeforePlanStart: false,
+};
 const DEADLINE = { ...SUGGESTION, deadlineDate: '2027-05-30' };
 
 test.each([

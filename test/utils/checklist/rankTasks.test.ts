@@ -2,7 +2,10 @@ import { listDueTasks, listUpcomingTasks } from '../../../src/utils/checklist/ra
 import { buildTasks, createTemplate, listIds } from '../../support/checklistFixtures';
 
 test('ranks a due deadline above an older suggestion', () => {
-  const tasks = buildTasks([createTemplate('suggestion', { keyOffset: -9 }), createTemplate('deadline', { keyOffset: 0, isDeadline: true })]);
+  const tasks = buildTasks([
+    createTemplate('suggestion', { keyOffset: -9 }),
+    createTemplate('deadline', { keyOffset: 0, isDeadline: true }),
+  ]);
 
   expect(listIds(listDueTasks(tasks, '2027-06-15'))).toEqual(['deadline', 'suggestion']);
 });
@@ -22,7 +25,10 @@ test('does not list a task that is due tomorrow', () => {
 });
 
 test('ranks an upcoming task last until its "not before" date', () => {
-  const tasks = buildTasks([createTemplate('certificate', { keyOffset: -7, notBeforeOffsetDays: -9 }), createTemplate('other', { keyOffset: 0 })]);
+  const tasks = buildTasks([
+    createTemplate('certificate', { keyOffset: -7, notBeforeOffsetDays: -9 }),
+    createTemplate('other', { keyOffset: 0 }),
+  ]);
 
   expect(listIds(listUpcomingTasks(tasks, '2027-05-01'))).toEqual(['other', 'certificate']);
 });

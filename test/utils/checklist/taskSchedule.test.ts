@@ -8,13 +8,18 @@ test.each([
   ['2027-03-01', '2027-05-30'],
   ['2027-08-26', '2027-11-24'],
 ])('90 days from a move-in on %s end on %s across a clock change', (moveInDate, expectedDate) => {
-  const [task] = buildTasks([createTemplate('a', { moveInOffset: 90 })], { values: { 'inputDate/move-in': moveInDate } });
+  const [task] = buildTasks([createTemplate('a', { moveInOffset: 90 })], {
+    values: { 'inputDate/move-in': moveInDate },
+  });
 
   expect(task.dueDate).toBe(expectedDate);
 });
 
 test('nine months from 31 May end on the last day of February', () => {
-  const template = createTemplate('a', { inputField: 'move-in', dueRule: { relativeTo: 'inputDate', offsetMonths: 9 } });
+  const template = createTemplate('a', {
+    inputField: 'move-in',
+    dueRule: { relativeTo: 'inputDate', offsetMonths: 9 },
+  });
 
   const [task] = buildTasks([template], { values: { 'inputDate/move-in': '2027-05-31' } });
 
@@ -44,11 +49,18 @@ test('an early entered date pulls the whole dependency chain earlier', () => {
 
   const tasks = buildTasks(templates, { values: { 'inputDate/move-in': '2027-06-18' } });
 
-  expect(listDueDates(tasks)).toEqual([['a', '2027-06-18'], ['b', '2027-06-18'], ['c', '2027-06-18']]);
+  expect(listDueDates(tasks)).toEqual([
+    ['a', '2027-06-18'],
+    ['b', '2027-06-18'],
+    ['c', '2027-06-18'],
+  ]);
 });
 
 test('a deadline that is pulled earlier keeps its rule date', () => {
-  const templates = [createTemplate('a', { keyOffset: 10, isDeadline: true }), createTemplate('b', { moveInOffset: 0, dependsOn: ['a'] })];
+  const templates = [
+    createTemplate('a', { keyOffset: 10, isDeadline: true }),
+    createTemplate('b', { moveInOffset: 0, dependsOn: ['a'] }),
+  ];
 
   const tasks = buildTasks(templates, { values: { 'inputDate/move-in': '2027-06-18' } });
 
@@ -56,11 +68,17 @@ test('a deadline that is pulled earlier keeps its rule date', () => {
 });
 
 test('a suggestion does not pull a dependency before its "not before" date', () => {
-  const templates = [createTemplate('a', { keyOffset: -7, notBeforeOffsetDays: -9 }), createTemplate('b', { moveInOffset: 0, dependsOn: ['a'] })];
+  const templates = [
+    createTemplate('a', { keyOffset: -7, notBeforeOffsetDays: -9 }),
+    createTemplate('b', { moveInOffset: 0, dependsOn: ['a'] }),
+  ];
 
   const tasks = buildTasks(templates, { values: { 'inputDate/move-in': '2027-05-01' } });
 
-  expect(listDueDates(tasks)).toEqual([['a', '2027-06-06'], ['b', '2027-06-06']]);
+  expect(listDueDates(tasks)).toEqual([
+    ['a', '2027-06-06'],
+    ['b', '2027-06-06'],
+  ]);
 });
 
 describe('short notice', () => {
@@ -69,7 +87,12 @@ describe('short notice', () => {
   const doneValues = { 'task/a/state': { state: 'done' }, 'task/b/state': { state: 'done' } };
 
   test('spreads passed suggestions at two a day from the plan’s start', () => {
-    expect(listDueDates(buildTasks(templates, { move }))).toEqual([['a', '2027-05-11'], ['b', '2027-05-11'], ['c', '2027-05-12'], ['d', '2027-05-12']]);
+    expect(listDueDates(buildTasks(templates, { move }))).toEqual([
+      ['a', '2027-05-11'],
+      ['b', '2027-05-11'],
+      ['c', '2027-05-12'],
+      ['d', '2027-05-12'],
+    ]);
   });
 
   test('gives the days of tasks closed in the catch-up review to the remaining ones', () => {
