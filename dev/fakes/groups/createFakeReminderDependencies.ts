@@ -1,8 +1,18 @@
-import type { ReminderDependencies } from '../../../src/services/device/groups/reminderDependencies';
+import { createFakeHomeScreenWidget, type FakeHomeScreenWidget } from '../fakeHomeScreenWidget';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from '../fakeNotificationScheduler';
 import type { FakeCoreDependencies } from './createFakeCoreDependencies';
 
-export type FakeReminderDependencies = ReminderDependencies;
+export type FakeReminderDependencies = {
+  homeScreenWidget: FakeHomeScreenWidget;
+  notificationScheduler: FakeNotificationScheduler;
+};
 
-export function createFakeReminderDependencies(_core: FakeCoreDependencies): FakeReminderDependencies {
-  return {};
+export function createFakeReminderDependencies({ clock }: FakeCoreDependencies): FakeReminderDependencies {
+  return {
+    homeScreenWidget: createFakeHomeScreenWidget(clock),
+    notificationScheduler: createFakeNotificationScheduler(clock),
+  };
 }

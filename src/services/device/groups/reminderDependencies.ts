@@ -1,1 +1,7 @@
-export type ReminderDependencies = Record<never, never>;
+import type { HomeScreenWidget } from '../homeScreenWidget';
+import type { NotificationScheduler } from '../notificationScheduler';
+
+export type ReminderDependencies = {
+  homeScreenWidget: HomeScreenWidget;
+  notificationScheduler: NotificationScheduler;
+};

@@ -1,5 +1,10 @@
 import type { ReminderDependencies } from '../../device/groups/reminderDependencies';
+import { nativeHomeScreenWidget } from '../nativeHomeScreenWidget';
+import { createNativeNotificationScheduler } from '../nativeNotificationScheduler';
 
 export function createNativeReminderDependencies(): ReminderDependencies {
-  return {};
+  return {
+    homeScreenWidget: nativeHomeScreenWidget,
+    notificationScheduler: createNativeNotificationScheduler(),
+  };
 }
