@@ -127,6 +127,7 @@
   publisher: Politis, reporting a European Commission release
   title: New rules for pets traveling in the EU
   url: https://en.politis.com.cy/globe/globe-europe/999958/new-rules-for-pets-traveling-in-the-eu
+  date: 2026-04
 - id: fab-license
   publisher: 41st Field Artillery Brigade
   title: US, International, and USAREUR Licenses
@@ -196,6 +197,7 @@
   publisher: German federal law (consolidated copy of gesetze-im-internet.de)
   title: HundVerbrEinfG §2
   url: https://github.com/kmein/gesetze
+  date: 2026-12-25
 - id: mi-checkin
   publisher: DoD MilitaryINSTALLATIONS (former site)
   title: Check-in Procedures (Grafenwoehr)

@@ -127,6 +127,7 @@
   publisher: onlineurteile.de
   title: Report of LG Krefeld 2 S 27/21
   url: https://onlineurteile.de/kategorie/rechtspflege
+  date: 2022-09-21
 - id: post1
   publisher: BAG, via Betriebs-Berater
   title: Court's headnotes to 2 AZR 68/24
@@ -167,6 +168,7 @@
   publisher: Rechtslupe
   title: 24monatige Erstlaufzeit eines Fitness-Studiovertrags
   url: https://www.rechtslupe.de/zivilrecht/24monatige-erstlaufzeit-eines-fitness-studiovertrags-340030
+  date: 2012-02-08
 - id: gym4
   publisher: The Local
   title: How Germany is making it easier for consumers to cancel contracts
@@ -180,6 +182,7 @@
   publisher: flotte.de
   title: Report of OLG Dresden 4 W 475/21
   url: https://flotte.de/artikel/112/17677/ruhensversicherung-(kfz-haftpflicht)-entfallt-nicht-durch-kurzzeitige-ausserbetriebssetzung.html
+  date: 2021-07-19
 - id: contents
   publisher: Verbraucherzentrale Sachsen, via lifePR
   title: Hausratversicherung zieht mit um
@@ -205,6 +208,7 @@
   publisher: rechtsanwalt-ostfalk.de
   title: Kaution - Abrechnung (VIII ZR 71/05)
   url: https://rechtsanwalt-ostfalk.de/index.php/blog/mietrecht/kaution-abrechnung
+  date: 2006-01-18
 - id: dep3
   publisher: BGH, via IWW
   title: Judgment VIII ZR 184/23
