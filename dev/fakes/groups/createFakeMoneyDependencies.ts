@@ -1,8 +1,10 @@
-import type { MoneyDependencies } from '../../../src/services/device/groups/moneyDependencies';
+import type { PhotoResizer } from '../../../src/services/device/photoResizer';
+import { createFakePhotoPicker, type FakePhotoPicker } from '../fakePhotoPicker';
+import { createFakePhotoResizer } from '../fakePhotoResizer';
 import type { FakeCoreDependencies } from './createFakeCoreDependencies';
 
-export type FakeMoneyDependencies = MoneyDependencies;
+export type FakeMoneyDependencies = { photoPicker: FakePhotoPicker; photoResizer: PhotoResizer };
 
-export function createFakeMoneyDependencies(_core: FakeCoreDependencies): FakeMoneyDependencies {
-  return {};
+export function createFakeMoneyDependencies({ fileStore }: FakeCoreDependencies): FakeMoneyDependencies {
+  return { photoPicker: createFakePhotoPicker(fileStore), photoResizer: createFakePhotoResizer(fileStore) };
 }

@@ -1,1 +1,4 @@
-export type MoneyDependencies = Record<never, never>;
+import type { PhotoPicker } from '../photoPicker';
+import type { PhotoResizer } from '../photoResizer';
+
+export type MoneyDependencies = { photoPicker: PhotoPicker; photoResizer: PhotoResizer };

@@ -1,0 +1,7 @@
+/** Receives a fraction from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Lets pending renders and touches run. Awaiting a resolved promise would not: it stays in the same task. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -1,0 +1,33 @@
+import type { Dependencies } from '../dependencies';
+import type { FilePath, FileStore } from '../device/fileStore';
+import type { RandomSource } from '../device/randomSource';
+import { listPhotoPaths } from './receiptRepository';
+
+const PHOTO_DIRECTORY_NAME = 'receipt-photos';
+
+export const PHOTO_DIRECTORY: FilePath = `documents/${PHOTO_DIRECTORY_NAME}`;
+
+/** Returns an unused path relative to the documents directory, as rows store it. */
+export function createPhotoPath(randomSource: RandomSource): string {
+  return `${PHOTO_DIRECTORY_NAME}/${randomSource.createUuid()}.jpg`;
+}
+
+export function getPhotoFilePath(photoPath: string): FilePath {
+  return `documents/${photoPath}`;
+}
+
+export function hasPhotoFile(fileStore: FileStore, photoPath: string): boolean {
+  return fileStore.hasFile(getPhotoFilePath(photoPath));
+}
+
+/** Deletes each photo that no row refers to. The photos of an open form have no row yet. */
+export function deleteOrphanPhotos({
+  database,
+  fileStore,
+}: Pick<Dependencies, 'database' | 'fileStore'>): void {
+  const referencedPaths = new Set(listPhotoPaths(database).map(getPhotoFilePath));
+  for (const fileName of fileStore.listFileNames(PHOTO_DIRECTORY)) {
+    const path: FilePath = `${PHOTO_DIRECTORY}/${fileName}`;
+    if (!referencedPaths.has(path)) fileStore.deleteFile(path);
+  }
+}

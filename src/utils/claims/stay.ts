@@ -1,0 +1,89 @@
+import { addCalendarDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
+
+export const ALLOWANCES = ['tla', 'tqsa', 'none'] as const;
+export const STAY_TYPES = ['arrival', 'departure'] as const;
+
+export type Allowance = (typeof ALLOWANCES)[number];
+export type StayType = (typeof STAY_TYPES)[number];
+
+/** Includes the sponsor. */
+export type Occupants = { age12OrOverCount: number; under12Count: number };
+
+/** Each value is null until the user enters it. Per diem rates are in dollars. */
+export type StayRates = {
+  lodgingRateCents: number | null;
+  mealsRateCents: number | null;
+  exchangeRateMicros: number | null;
+};
+
+/** Rates that apply from `startDate` on. A null value keeps the previous one. */
+export type RateChange = StayRates & { startDate: IsoDate };
+
+export type FilingStatus = 'filed' | 'paid';
+
+/** `dayCount` pins the period's length, so that a later extension adds no days to a filed claim. */
+export type ClaimFiling = { firstDayNumber: number; dayCount: number; status: FilingStatus };
+
+export type Stay = {
+  id: string;
+  allowance: Allowance;
+  stayType: StayType;
+  checkInDate: IsoDate;
+  /** The morning after the last night; null while unknown. */
+  checkOutDate: IsoDate | null;
+  /** The number of days approved, including extensions. */
+  dayLimit: number;
+  occupants: Occupants;
+  hasKitchen: boolean;
+  /** The rates on `checkInDate`. */
+  rates: StayRates;
+  /** In ascending order of `startDate`. */
+  rateChanges: RateChange[];
+  filings: ClaimFiling[];
+};
+
+export const STAY_TYPE_LABELS: Record<StayType, string> = { arrival: 'Arrival', departure: 'Departure' };
+
+/** Returns 1 for the check-in date, and less for an earlier one. */
+export function getDayNumber(stay: Stay, date: IsoDate): number {
+  return countDaysBetween(stay.checkInDate, date) + 1;
+}
+
+export function getDayDate(stay: Stay, dayNumber: number): IsoDate {
+  return addCalendarDays(stay.checkInDate, dayNumber - 1);
+}
+
+/** Returns Infinity while the stay has no check-out date. */
+export function countNights({
+  checkInDate,
+  checkOutDate,
+}: Pick<Stay, 'checkInDate' | 'checkOutDate'>): number {
+  return checkOutDate === null ? Infinity : countDaysBetween(checkInDate, checkOutDate);
+}
+
+/** Claims cover one day per night, up to check-out or the limit, whichever is first. */
+export function countCoveredDays(stay: Stay): number {
+  return Math.min(countNights(stay), stay.dayLimit);
+}
+
+/** Returns another stay that covers a day which `stay` covers too, so that the day would be claimed twice. */
+export function findOverlappingStay(stay: Stay, stays: readonly Stay[]): Stay | undefined {
+  const startsBeforeEnd = (first: Stay, second: Stay): boolean =>
+    getDayNumber(second, first.checkInDate) <= countCoveredDays(second);
+  return stays.find(
+    (other) => other.id !== stay.id && startsBeforeEnd(stay, other) && startsBeforeEnd(other, stay),
+  );
+}
+
+export function getRatesOnDate(stay: Stay, date: IsoDate): StayRates {
+  let { rates } = stay;
+  for (const change of stay.rateChanges) {
+    if (change.startDate > date) break;
+    rates = {
+      lodgingRateCents: change.lodgingRateCents ?? rates.lodgingRateCents,
+      mealsRateCents: change.mealsRateCents ?? rates.mealsRateCents,
+      exchangeRateMicros: change.exchangeRateMicros ?? rates.exchangeRateMicros,
+    };
+  }
+  return rates;
+}
