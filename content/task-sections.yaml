@@ -15,3 +15,29 @@
   title: Moving in
 - id: settling-in
   title: Settling in
+
+# Settled
+- id: renewals
+  title: Renewals
+- id: home-and-bills
+  title: Home and bills
+- id: winter
+  title: Winter
+- id: money-and-taxes
+  title: Money and taxes
+- id: health-and-travel
+  title: Health and travel
+
+# Outbound
+- id: planning-to-leave
+  title: Planning to leave
+- id: booking-the-way-out
+  title: Booking the way out
+- id: giving-notice
+  title: Giving notice
+- id: moving-out
+  title: Moving out
+- id: clearing
+  title: Clearing
+- id: after-you-leave
+  title: After you leave
