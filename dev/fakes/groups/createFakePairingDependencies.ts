@@ -1,8 +1,18 @@
-import type { PairingDependencies } from '../../../src/services/device/groups/pairingDependencies';
+import { createFakeQrScanner, type FakeQrScanner } from '../fakeQrScanner';
+import { createFakeRelayClient, type FakeRelayClient } from '../fakeRelayClient';
+import { createFakeSecretStore, type FakeSecretStore } from '../fakeSecretStore';
 import type { FakeCoreDependencies } from './createFakeCoreDependencies';
 
-export type FakePairingDependencies = PairingDependencies;
+export type FakePairingDependencies = {
+  qrScanner: FakeQrScanner;
+  relayClient: FakeRelayClient;
+  secretStore: FakeSecretStore;
+};
 
 export function createFakePairingDependencies(_core: FakeCoreDependencies): FakePairingDependencies {
-  return {};
+  return {
+    qrScanner: createFakeQrScanner(),
+    relayClient: createFakeRelayClient(),
+    secretStore: createFakeSecretStore(),
+  };
 }

@@ -1,1 +1,9 @@
-export type PairingDependencies = Record<never, never>;
+import type { QrScanner } from '../qrScanner';
+import type { RelayClient } from '../relayClient';
+import type { SecretStore } from '../secretStore';
+
+export type PairingDependencies = {
+  qrScanner: QrScanner;
+  relayClient: RelayClient;
+  secretStore: SecretStore;
+};

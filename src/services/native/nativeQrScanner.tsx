@@ -1,0 +1,21 @@
+import { Camera, CameraView } from 'expo-camera';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { QrScanner, ScannerViewProps } from '../device/qrScanner';
+
+function NativeScannerView({ onScan, onCameraError }: ScannerViewProps): ReactNode {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onCameraError}
+    />
+  );
+}
+
+export const nativeQrScanner: QrScanner = {
+  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  ScannerView: NativeScannerView,
+};
