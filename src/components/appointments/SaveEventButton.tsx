@@ -1,16 +1,44 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import type { IsoDate } from '../../utils/calendar/isoDate';
-import type { ClockTime } from '../../utils/calendar/wallClock';
+import {
+  useAppointmentsQuery,
+  useSaveAppointmentMutation,
+} from '../../services/appointments/appointmentQueries';
+import { useDependencies } from '../../services/dependencies';
+import { useRequestNotificationPermissionMutation } from '../../services/reminders/permissionQueries';
+import { getAppointmentRoute } from '../../utils/appointments/appointment';
+import {
+  createEventAppointment,
+  type EventOccurrence,
+} from '../../utils/appointments/createEventAppointment';
+import { Button } from '../ui/Button';
 
-/** `eventId` identifies one occurrence. `time` is German time, or null if the start time is unknown. */
-type SaveEventButtonProps = {
-  eventId: string;
-  title: string;
-  date: IsoDate;
-  time: ClockTime | null;
-  place: string;
-};
+export function SaveEventButton(occurrence: EventOccurrence): ReactNode {
+  const { clock, randomSource } = useDependencies();
+  const savedAppointment = useAppointmentsQuery().find(({ eventId }) => eventId === occurrence.eventId);
+  const saveAppointmentMutation = useSaveAppointmentMutation();
+  const requestPermissionMutation = useRequestNotificationPermissionMutation();
 
-export function SaveEventButton(_props: SaveEventButtonProps): ReactNode {
-  return null;
+  function saveEvent(): void {
+    const appointment = createEventAppointment(occurrence, randomSource.createUuid(), clock.getTimestampMs());
+    saveAppointmentMutation.mutate(appointment, {
+      onSuccess() {
+        if (appointment.reminderMinutes !== null) requestPermissionMutation.mutate();
+      },
+    });
+  }
+
+  if (!savedAppointment) {
+    return <Button label="Save to Dates" icon={CalendarPlus} variant="secondary" onPress={saveEvent} />;
+  }
+  return (
+    <Button
+      label="Saved to Dates"
+      icon={CalendarCheck}
+      variant="text"
+      onPress={() => router.navigate(getAppointmentRoute(savedAppointment.id))}
+    />
+  );
 }

@@ -4,6 +4,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useSaveSetupMutation } from '../../services/checklist/checklistQueries';
+import { useSavePreferenceMutation } from '../../services/preferences/preferenceQueries';
+import {
+  useNotificationPermissionQuery,
+  useRequestNotificationPermissionMutation,
+} from '../../services/reminders/permissionQueries';
+import { notifyDeadlinesPreference } from '../../services/reminders/reminderPreferences';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -13,6 +19,9 @@ import { OnboardingStep } from './OnboardingStep';
 export function ReminderStep(): ReactNode {
   const { phase, status, keyDate, details, role } = useOnboardingDraft().draft;
   const saveSetupMutation = useSaveSetupMutation();
+  const saveNotifyDeadlinesMutation = useSavePreferenceMutation(notifyDeadlinesPreference);
+  const permission = useNotificationPermissionQuery();
+  const requestPermissionMutation = useRequestNotificationPermissionMutation();
   if (!phase || !status) return <Redirect href="/onboarding/phase" />;
 
   const finishOnboarding = (notifyDaily: boolean): void =>
@@ -21,6 +30,17 @@ export function ReminderStep(): ReactNode {
       profile: { role, notifyDaily },
     });
 
+  function acceptReminders(): void {
+    requestPermissionMutation.mutate(undefined, { onSettled: () => finishOnboarding(true) });
+  }
+
+  function declineReminders(): void {
+    // Without the permission, deadline reminders wait for it. Android 12 and older grant it without a prompt.
+    saveNotifyDeadlinesMutation.mutate(permission !== 'granted', {
+      onSuccess: () => finishOnboarding(false),
+    });
+  }
+
   return (
     <OnboardingStep
       stepName="reminders"
@@ -28,8 +48,13 @@ export function ReminderStep(): ReactNode {
       message="Reminders are made on this phone, so they work without a signal."
       footer={
         <>
-          <Button label="Turn on reminders" icon={Bell} onPress={() => finishOnboarding(true)} />
-          <Button label="Not now" variant="text" onPress={() => finishOnboarding(false)} />
+          <Button
+            label="Turn on reminders"
+            icon={Bell}
+            isBusy={requestPermissionMutation.isPending}
+            onPress={acceptReminders}
+          />
+          <Button label="Not now" variant="text" onPress={declineReminders} />
         </>
       }
     >

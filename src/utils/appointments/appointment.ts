@@ -24,7 +24,6 @@ export type Appointment = AppointmentTime & {
 };
 
 export const DEFAULT_REMINDER_MINUTES = 60;
-export const EVENT_REMINDER_MINUTES = 1440;
 
 export const REMINDER_OPTIONS = [
   { value: null, label: 'None' },

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAgenda } from '../../services/appointments/useAgenda';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { useToday } from '../../services/time/useClockValue';
+import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
+import { CardCell } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/FloatingButton';
+import { DetailHeader } from '../ui/Headers';
+import { createOptions } from '../ui/options';
+import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { listPastEntries, listUpcomingEntries, type AgendaEntry } from './agendaEntries';
+import { AgendaRow } from './AgendaRow';
+
+type Period = 'upcoming' | 'past';
+
+const PERIOD_OPTIONS = createOptions<Period>({ upcoming: 'Upcoming', past: 'Past' });
+const ADD_ACTION = {
+  label: 'Add appointment',
+  icon: Plus,
+  onPress: () => router.navigate('/forms/appointment'),
+};
+
+export function AgendaScreen(): ReactNode {
+  const agenda = useAgenda();
+  const today = useToday();
+  const { holidays } = useContentQuery();
+  const [selectedPeriod, setSelectedPeriod] = useState<Period>('upcoming');
+  const hasPastItems = agenda.pastItems.length > 0;
+  const period = hasPastItems ? selectedPeriod : 'upcoming';
+  const entries = period === 'past' ? listPastEntries(agenda) : listUpcomingEntries(agenda, today);
+
+  function renderEntry({ item: entry }: { item: AgendaEntry }): ReactElement {
+    if (entry.type === 'header') {
+      return (
+        <View style={styles.sectionHeader}>
+          <SectionHeader title={entry.title} />
+        </View>
+      );
+    }
+    return (
+      <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
+        <AgendaRow item={entry.item} today={today} holidays={holidays} />
+      </CardCell>
+    );
+  }
+
+  const header = (
+    <>
+      <DetailHeader title="Dates" />
+      {hasPastItems && (
+        <View style={styles.periodControl}>
+          <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setSelectedPeriod} />
+        </View>
+      )}
+    </>
+  );
+
+  if (entries.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icons={[AlarmClock, Calendar, Bell]}
+          title="Nothing coming up"
+          message="Your appointments show up here, along with deadlines from your checklist, claims and letters."
+          action={ADD_ACTION}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      floatingAction={period === 'upcoming' && <FloatingButton {...ADD_ACTION} />}
+    >
+      <FlashList
+        key={period}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periodControl: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  sectionHeader: { paddingTop: spacing.sm },
+});
