@@ -11,7 +11,9 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.halloktown' },
   android: { package: 'app.halloktown' },
   plugins: [
+    './plugins/withoutPushEntitlement.js',
     'expo-router',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1B5E45' }],
     'expo-sqlite',
     'expo-font',
     '@react-native-community/datetimepicker',

@@ -1,7 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_ONLY_PACKAGES = ['lucide-react-native', 'supercluster', 'kdbush', '@shopify/flash-list'];
-const DATE_RULE_TESTS = '**/test/utils/{calendar,checklist,claims,letters,reminders}/**/*.test.ts';
+const DATE_RULE_TESTS =
+  '**/test/utils/{appointments,calendar,checklist,claims,letters,reminders,widgets}/**/*.test.ts';
 
 const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
 const [transformAllowlist, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
