@@ -19,7 +19,7 @@ test('lists exactly the incoming contractor templates after onboarding', async (
     .filter(({ phases, statuses }) => phases.includes('incoming') && statuses.includes('contractor'))
     .map(({ title }) => title);
 
-  await pressButton('Checklist');
+  await pressButton('Checklist tab');
 
   const listedTitles = screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
   expect(listedTitles.sort()).toEqual(expectedTitles.sort());
