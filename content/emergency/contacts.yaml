@@ -69,6 +69,7 @@
   group: onBase
   whenToCall: Any office not listed here. For a chaplain after hours, ask for the command post.
   keywords: [switchboard]
+  isBaseOperator: true
   sourceIds: [dsn1, ka-chap]
 
 - id: landstuhl-appointments
@@ -104,7 +105,7 @@
   group: onBase
   whenToCall: After a sexual assault. Telling police or your command first can rule out a confidential, restricted report.
   keywords: [SARC, rape]
-  sourceIds: [ka-sarc]
+  sourceIds: [ka-briggs, ka-sarc]
 
 - id: army-sharp
   label: Army sexual assault hotline (SHARP)

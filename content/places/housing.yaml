@@ -1,7 +1,7 @@
 - id: kmc-housing-office
   name: KMC Housing Office
   category: housing
-  description: The housing office of the Kaiserslautern Military Community (KMC). Check in and take the required briefing before you sign any lease.
+  description: The housing office of the Kaiserslautern Military Community (KMC). Check in and take the required briefing before you sign any lease. It opened a new facility in 2024, so confirm the building.
   keywords: [rental, contract, house hunting]
   onBase: true
   area: Vogelweh
@@ -11,7 +11,7 @@
   pinAccuracy: site
   phone: '+496315366672'
   dsn: 489-6672
-  sourceIds: [ka-hype44, r-housing, dir, openstreetmap]
+  sourceIds: [ka-hype44, r-housing, dvids-new-housing-office, dir, openstreetmap]
 
 - id: housing-referral-office
   name: Housing Referral Office (off-base homes)

@@ -30,10 +30,10 @@
   keywords: [Kapaun Barracks]
   onBase: true
   area: Kapaun
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
-  sourceIds: [globalsecurity-vogelweh, dir, openstreetmap]
+  sourceIds: [globalsecurity-vogelweh, dir, visualbases]
 
 - id: pulaski-barracks
   name: Pulaski Barracks
@@ -41,10 +41,10 @@
   description: Army post beside Vogelweh, home to the military vet and a gate access office.
   onBase: true
   area: Pulaski
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4285
+  lon: 7.693
   pinAccuracy: town
-  sourceIds: [globalsecurity-vogelweh, dir, openstreetmap]
+  sourceIds: [globalsecurity-vogelweh, dir, visualbases]
 
 - id: rhine-ordnance-barracks
   name: Rhine Ordnance Barracks
@@ -53,10 +53,10 @@
   keywords: [ROB]
   onBase: true
   area: Rhine Ordnance Barracks
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4447
+  lon: 7.6931
   pinAccuracy: town
-  sourceIds: [globalsecurity-vogelweh, dir, openstreetmap]
+  sourceIds: [globalsecurity-vogelweh, dir, visualbases]
 
 - id: kleber-kaserne
   name: Kleber Kaserne
@@ -65,10 +65,10 @@
   onBase: true
   area: Kleber
   address: Mannheimer Straße, Kaiserslautern
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
-  sourceIds: [ka-kleber, promobil-daennerplatz, dir, geonames]
+  sourceIds: [ka-kleber, promobil-daennerplatz, dir, visualbases]
 
 - id: daenner-kaserne
   name: Daenner Kaserne
@@ -76,10 +76,10 @@
   description: Army post where you find the transportation office.
   onBase: true
   area: Daenner
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4458
+  lon: 7.8215
   pinAccuracy: town
-  sourceIds: [wiki-kmc, mos-pets, geonames]
+  sourceIds: [wiki-kmc, mos-pets, visualbases]
 
 - id: panzer-kaserne
   name: Panzer Kaserne (Kaiserslautern)
@@ -87,10 +87,10 @@
   description: Army post in Kaiserslautern. There is another Panzer Kaserne near Stuttgart, so check the town in your maps app.
   onBase: true
   area: Panzer
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.442
+  lon: 7.8362
   pinAccuracy: town
-  sourceIds: [wiki-kmc, wiki-kmc-sites, geonames]
+  sourceIds: [wiki-kmc, wiki-kmc-sites, visualbases]
 
 - id: landstuhl-post
   name: Landstuhl Post (Wilson Barracks)

@@ -31,10 +31,10 @@
   keywords: [doctor]
   onBase: true
   area: Kleber
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
-  sourceIds: [general-guidance, geonames]
+  sourceIds: [general-guidance, visualbases]
 
 - id: baumholder-clinic
   name: Baumholder Army Health Clinic

@@ -22,14 +22,14 @@
   area: Pulaski
   building: Building 2974
   address: Pariser Straße, Kaiserslautern
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4285
+  lon: 7.693
   pinAccuracy: town
   phone: '+496111435417153'
   dsn: 541-7153
   hours: Mon-Fri 08:30-11:45, 13:00-15:45
   communitySourced: true
-  sourceIds: [dir, openstreetmap]
+  sourceIds: [dir, visualbases]
 
 - id: ramstein-passport-office
   name: Ramstein Passport and SOFA Office
@@ -56,11 +56,11 @@
   onBase: true
   area: Kleber
   building: Building 3245, Room 117
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
   communitySourced: true
-  sourceIds: [dir, r-passport, geonames]
+  sourceIds: [dir, r-passport, visualbases]
 
 - id: baumholder-passport-office
   name: Baumholder Passport Office
@@ -97,12 +97,12 @@
   onBase: true
   area: Kleber
   building: Building 3245
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
   hours: Mon-Thu 08:00-15:30; Fri 08:00-12:00
   communitySourced: true
-  sourceIds: [dir, geonames]
+  sourceIds: [dir, visualbases]
 
 - id: landstuhl-id-cards
   name: Landstuhl ID Cards and DEERS
@@ -128,15 +128,15 @@
   onBase: true
   area: Kapaun
   building: Building 2806
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
   phone: '+496315367542'
   dsn: 489-7542
   hours: Mon-Fri 07:00-15:00
   hoursNote: The last customer is taken at 2:30 PM. It also closes on down days, and may break from 11 AM to noon.
   closesOnLastWorkday: true
-  sourceIds: [veh, ka-pov, dir, openstreetmap]
+  sourceIds: [veh, ka-pov, dir, visualbases]
 
 - id: kapaun-vehicle-registration-substation
   name: Vehicle Registration, Kapaun (substation)
@@ -146,12 +146,12 @@
   onBase: true
   area: Kapaun
   building: Building 2807
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
   hours: Mon-Fri 07:00-11:30, 12:30-15:00
   hoursNote: An older official page shows the break from 11 AM to noon.
-  sourceIds: [veh, dir, openstreetmap]
+  sourceIds: [veh, dir, visualbases]
 
 - id: ramstein-vehicle-registration
   name: Vehicle Registration, Ramstein (substation)
@@ -176,13 +176,13 @@
   onBase: true
   area: Kapaun
   building: Building 2807
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
   phone: '+496315366400'
   dsn: 489-6400
   hours: Mon-Fri 07:00-11:30, 12:30-15:30
-  sourceIds: [veh, openstreetmap]
+  sourceIds: [veh, visualbases]
 
 - id: vehicle-processing-center
   name: Kaiserslautern Vehicle Processing Center
@@ -192,13 +192,13 @@
   onBase: true
   area: Kapaun
   building: Building 2806
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
   phone: '+4963135790088'
   dsn: 489-7750
   hours: Mon-Fri 08:00-16:00
-  sourceIds: [veh, openstreetmap]
+  sourceIds: [veh, visualbases]
 
 - id: ramstein-drivers-licensing
   name: Driver's Licensing, Ramstein
@@ -222,11 +222,11 @@
   onBase: true
   area: Kleber
   building: Building 3212
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
   communitySourced: true
-  sourceIds: [dir, geonames]
+  sourceIds: [dir, visualbases]
 
 - id: ramstein-tmo
   name: Ramstein TMO (personal property)
@@ -251,11 +251,11 @@
   onBase: true
   area: Daenner
   building: Building 3104
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4458
+  lon: 7.8215
   pinAccuracy: town
   dsn: 528-2426
-  sourceIds: [mos-pets, geonames]
+  sourceIds: [mos-pets, visualbases]
 
 - id: baumholder-personal-property
   name: Baumholder Personal Property Office
@@ -309,13 +309,13 @@
   onBase: true
   area: Kleber
   building: Building 3245, Room 116
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
   phone: '+496111435419120'
   dsn: 541-9120
   communitySourced: true
-  sourceIds: [dir, vat-ram, geonames]
+  sourceIds: [dir, vat-ram, visualbases]
 
 - id: rob-vat-office
   name: Rhine Ordnance Barracks VAT Office
@@ -325,13 +325,13 @@
   onBase: true
   area: Rhine Ordnance Barracks
   building: Building 273
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4447
+  lon: 7.6931
   pinAccuracy: town
   phone: '+496111435419089'
   dsn: 541-9089
   communitySourced: true
-  sourceIds: [dir, vat-ram, openstreetmap]
+  sourceIds: [dir, vat-ram, visualbases]
 
 - id: landstuhl-vat-office
   name: Landstuhl VAT Office
@@ -371,10 +371,10 @@
   onBase: true
   area: Kleber
   building: Building 3245
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
-  sourceIds: [general-guidance, geonames]
+  sourceIds: [general-guidance, visualbases]
 
 - id: army-community-service
   name: Army Community Service (ACS), Kaiserslautern
@@ -383,10 +383,10 @@
   keywords: [lending closet, loan closet]
   onBase: true
   area: Kleber
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
-  sourceIds: [general-guidance, geonames]
+  sourceIds: [general-guidance, visualbases]
 
 - id: military-family-readiness-center
   name: Military & Family Readiness Center
@@ -417,15 +417,15 @@
 - id: kaiserslautern-legal-services
   name: Kaiserslautern Legal Services Center
   category: offices
-  description: Ask here about Army legal assistance and claims.
+  description: Army legal assistance and claims, including powers of attorney, a notary and help with landlord problems.
   keywords: [lawyer, JAG, legal office]
   onBase: true
   area: Kleber
   building: Building 3210
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
-  sourceIds: [general-guidance, geonames]
+  sourceIds: [legal-center-brief, visualbases]
 
 - id: ramstein-customs-office
   name: U.S. Forces Customs Office, Ramstein

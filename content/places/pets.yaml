@@ -6,15 +6,15 @@
   onBase: true
   area: Pulaski
   building: Building 2928
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4285
+  lon: 7.693
   pinAccuracy: town
   phone: '+49637194641900'
   dsn: 590-1900
   hours: Mon-Wed, Fri 07:30-16:00; Thu 07:30-14:00
-  closesOnLastWorkday: true
   hoursNote: An unofficial listing from 2026 shows 7 AM to 4 PM on all weekdays.
-  sourceIds: [mos-pets, dir, openstreetmap]
+  closesOnLastWorkday: true
+  sourceIds: [mos-pets, dir, visualbases]
 
 - id: tierheim-kaiserslautern
   name: Tierheim Kaiserslautern (animal shelter)

@@ -126,11 +126,11 @@
   onBase: true
   area: Rhine Ordnance Barracks
   building: Building 162
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.4447
+  lon: 7.6931
   pinAccuracy: town
   communitySourced: true
-  sourceIds: [dir, openstreetmap]
+  sourceIds: [dir, visualbases]
 
 - id: kleber-education-center
   name: Army Education Center, Kleber
@@ -140,13 +140,13 @@
   onBase: true
   area: Kleber
   building: Building 3245
-  lat: 49.443
-  lon: 7.77161
+  lat: 49.4409
+  lon: 7.8159
   pinAccuracy: town
   phone: '+496111435411012'
   dsn: 541-1012
   hours: Mon-Fri 07:30-16:30
-  sourceIds: [rp-out, geonames]
+  sourceIds: [rp-out, visualbases]
 
 - id: landstuhl-education-center
   name: Army Education Center, Landstuhl

@@ -85,10 +85,10 @@
   keywords: [mail, APO, package]
   onBase: true
   area: Kapaun
-  lat: 49.4318
-  lon: 7.7143
+  lat: 49.43
+  lon: 7.7127
   pinAccuracy: town
-  sourceIds: [ramstein-postal-workers, openstreetmap]
+  sourceIds: [ramstein-postal-workers, visualbases]
 
 - id: ramstein-northside-chapel
   name: Ramstein Northside Chapel

@@ -211,10 +211,11 @@
   keywords: [kids, animals]
   onBase: false
   area: Siegelbach
-  lat: 49.443
-  lon: 7.77161
-  pinAccuracy: town
-  sourceIds: [vrn-zoo, geonames]
+  address: Zum Tierpark 10, 67661 Kaiserslautern
+  lat: 49.46611
+  lon: 7.68056
+  pinAccuracy: exact
+  sourceIds: [vrn-zoo, wiki-zoo]
 
 - id: waschmuehle-pool
   name: Waschmühle Outdoor Pool
@@ -269,14 +270,14 @@
 - id: burg-hohenecken
   name: Burg Hohenecken
   category: sights
-  description: A castle ruin southwest of the city.
+  description: A hilltop castle ruin from around 1200, above the village of Hohenecken.
   keywords: [hike]
   onBase: false
   area: Hohenecken
-  lat: 49.443
-  lon: 7.77161
-  pinAccuracy: town
-  sourceIds: [welterbe-kaiserslautern, geonames]
+  lat: 49.414741
+  lon: 7.701379
+  pinAccuracy: exact
+  sourceIds: [wiki-hohenecken, welterbe-kaiserslautern]
 
 - id: trippstadt-palace
   name: Trippstadt Palace

@@ -63,6 +63,7 @@
   publisher: Rhineland-Palatinate police
   title: Polizeipräsidium Westpfalz
   url: https://polizei.rlp.de/die-polizei/dienststellen/polizeipraesidium-westpfalz/unser-polizeipraesidium-westpfalz
+  date: 2025-01
 - id: kzv
   publisher: KZV Rheinland-Pfalz
   title: Zahnärztlicher Notdienst

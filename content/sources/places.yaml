@@ -261,3 +261,27 @@
   title: Mark your calendar, June 2019
   url: https://kaiserslauternamerican.com/mark-your-calendar-june-2019-4
   date: 2019-06
+- id: visualbases
+  publisher: VisualBases
+  title: Installation map points
+  date: 2026-09
+- id: wiki-hohenecken
+  publisher: Wikipedia
+  title: Burg Hohenecken
+- id: wiki-zoo
+  publisher: Wikipedia
+  title: Zoo Kaiserslautern
+  url: https://de.wikipedia.org/wiki/Zoo_Kaiserslautern
+- id: legal-center-brief
+  publisher: Kaiserslautern Legal Services Center (third-party copy)
+  title: In Processing Brief
+  url: http://slideplayer.com/slide/4277982/
+- id: dvids-new-housing-office
+  publisher: DVIDS
+  title: KMC's Housing Office facility unveiled
+  url: https://www.dvidshub.net/news/468311/kmcs-housing-office-facility-transforms-into-heart-and-soul-community-75m-facility-unveiled
+  date: 2024-04
+- id: ka-briggs
+  publisher: Kaiserslautern American
+  title: United States v. Briggs
+  url: https://kaiserslauternamerican.com/united-states-v-briggs-5-year-statute-of-limitations-removed-for-rape-offenses-occurring-between-1986-and-2006

@@ -1,1 +1,8 @@
-export { ExploreScreen as default } from '../../../src/components/explore/ExploreScreen';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ExploreScreen } from '../../../src/components/explore/ExploreScreen';
+
+export default function ExploreRoute(): ReactNode {
+  const { section } = useLocalSearchParams<{ section?: string }>();
+  return <ExploreScreen section={section === 'map' || section === 'events' ? section : 'directory'} />;
+}

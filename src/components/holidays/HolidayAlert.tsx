@@ -1,5 +1,20 @@
+import { router } from 'expo-router';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { useToday } from '../../services/time/useClockValue';
+import { describeHolidayAlert } from '../../utils/holidays/describeHolidayAlert';
+import { Banner } from '../ui/Banner';
 
 export function HolidayAlert(): ReactNode {
-  return null;
+  const alert = describeHolidayAlert(useContentQuery(), useToday());
+  return (
+    alert && (
+      <Banner
+        icon={Store}
+        {...alert}
+        action={{ label: 'See holidays', onPress: () => router.navigate('/holidays') }}
+      />
+    )
+  );
 }

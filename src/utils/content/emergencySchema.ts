@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { isoDateSchema } from '../calendar/isoDate';
 import { idSchema, sourceIdsSchema, textSchema } from './fieldSchemas';
-import { dialableNumberSchema, dsnSchema, e164Schema } from './phoneSchemas';
+import { confirmedOnSchema, dialableNumberSchema, dsnSchema, e164Schema } from './phoneSchemas';
 
 export const contactSchema = v.strictObject({
   id: idSchema,
@@ -15,8 +14,9 @@ export const contactSchema = v.strictObject({
   whenToCall: textSchema,
   /** Search terms that `label` and `whenToCall` lack. */
   keywords: v.optional(v.array(textSchema), []),
-  /** The date on which the publisher last confirmed the number with its owner. */
-  confirmedOn: v.optional(isoDateSchema),
+  /** Offered for an on-base place that has no phone number. */
+  isBaseOperator: v.optional(v.boolean(), false),
+  confirmedOn: confirmedOnSchema,
   sourceIds: sourceIdsSchema,
 });
 

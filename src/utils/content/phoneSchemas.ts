@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isoDateSchema } from '../calendar/isoDate';
 
 const quotedPhoneSchema = v.string('Expected a phone number in quotation marks');
 
@@ -20,3 +21,6 @@ export const dsnSchema = v.pipe(
   v.string(),
   v.regex(/^\d{3}-\d{4}$/, 'Expected a DSN number such as 480-1110'),
 );
+
+/** The date on which the publisher last confirmed a phone number with its owner. */
+export const confirmedOnSchema = v.optional(isoDateSchema);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parseWeeklyHours } from '../places/weeklyHours';
 import { idSchema, sourceEntries, textSchema } from './fieldSchemas';
-import { dsnSchema, e164Schema } from './phoneSchemas';
+import { confirmedOnSchema, dsnSchema, e164Schema } from './phoneSchemas';
 
 /** In the order in which the app lists them. */
 export const PLACE_CATEGORIES = [
@@ -46,6 +46,7 @@ export const placeSchema = v.strictObject({
   pinAccuracy: v.picklist(['exact', 'site', 'town']),
   phone: v.optional(e164Schema),
   dsn: v.optional(dsnSchema),
+  confirmedOn: confirmedOnSchema,
   /** German local time, in the syntax of parseWeeklyHours. Empty if unknown. */
   hours: v.optional(hoursSchema, ''),
   hoursNote: v.optional(textSchema),

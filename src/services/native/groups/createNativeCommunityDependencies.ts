@@ -1,5 +1,7 @@
 import type { CommunityDependencies } from '../../device/groups/communityDependencies';
+import { nativeLocationProvider } from '../nativeLocationProvider';
+import { hasGoogleMapsKey, NativeTileMap } from '../NativeTileMap';
 
 export function createNativeCommunityDependencies(): CommunityDependencies {
-  return {};
+  return { locationProvider: nativeLocationProvider, TileMapView: hasGoogleMapsKey() ? NativeTileMap : null };
 }

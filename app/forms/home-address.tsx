@@ -1,0 +1,1 @@
+export { HomeAddressScreen as default } from '../../src/components/emergency/HomeAddressScreen';

@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { buildMapsUrl, getMapsTarget } from '../../utils/places/mapsLink';
+import { useDialer } from '../emergency/useDialer';
+import { TaskLinkSection } from '../tasks/TaskLinkSection';
+import { AppText } from '../ui/AppText';
+import { Badge, BadgeRow } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ButtonPair } from '../ui/ButtonPair';
+import { RowGroup } from '../ui/Card';
+import { DetailHeader } from '../ui/Headers';
+import { ListRow } from '../ui/ListRow';
+import { NotFoundScreen } from '../ui/NotFoundScreen';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { SourceNote } from '../ui/SourceNote';
+import { useOpenLink } from '../ui/useOpenLink';
+import { FavoriteButton } from './FavoriteButton';
+import { PLACE_CATEGORY_STYLES } from './placeCategories';
+import { PlaceFacts } from './PlaceFacts';
+import { PlaceHours } from './PlaceHours';
+
+const MAPS_ACTIONS = {
+  directions: { label: 'Directions', icon: Navigation },
+  search: { label: 'Find in Maps', icon: Search },
+};
+
+/** The household's tasks and guides that link to `placeId`. */
+function RelatedContent({ placeId }: { placeId: string }): ReactNode {
+  const { household, tasks } = useChecklist();
+  const guides = useContentQuery().guides.filter(
+    ({ placeIds, statuses }) => placeIds.includes(placeId) && statuses.includes(household.status),
+  );
+  return (
+    <>
+      <TaskLinkSection
+        title="Your tasks here"
+        tasks={tasks.filter(({ template }) => template?.placeIds.includes(placeId))}
+      />
+      {guides.length > 0 && (
+        <Section title="Guides">
+          <RowGroup>
+            {guides.map(({ id, title }) => (
+              <ListRow key={id} icon={BookOpen} title={title} onPress={() => router.push(`/guides/${id}`)} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function PlaceDetailScreen({ placeId }: { placeId: string }): ReactNode {
+  const { places } = useContentQuery();
+  const { dialNumber, fallbackDialog } = useDialer();
+  const openLink = useOpenLink();
+  const place = places.find(({ id }) => id === placeId);
+  if (!place)
+    return (
+      <NotFoundScreen
+        title="That place isn’t listed"
+        message="It may have closed, or the link is out of date."
+      />
+    );
+
+  const { phone } = place;
+  const mapsTarget = getMapsTarget(place, places);
+  const mapsButton = (
+    <Button
+      {...MAPS_ACTIONS[mapsTarget.kind]}
+      onPress={() => openLink(buildMapsUrl(mapsTarget, Platform.OS))}
+    />
+  );
+  const callButton = phone && (
+    <Button label="Call" icon={Phone} variant="secondary" onPress={() => dialNumber(phone)} />
+  );
+  return (
+    <Screen
+      header={<DetailHeader actions={<FavoriteButton placeId={place.id} />} />}
+      footer={callButton ? <ButtonPair secondary={callButton} primary={mapsButton} /> : mapsButton}
+    >
+      <BadgeRow>
+        <Badge {...PLACE_CATEGORY_STYLES[place.category]} />
+        <Badge label={place.onBase ? 'On base' : 'Off base'} />
+        {place.vetted && <Badge tone="primary" icon={BadgeCheck} label="Vetted" />}
+      </BadgeRow>
+      <AppText role="heading" variant="title">
+        {place.name}
+      </AppText>
+      <AppText>{place.description}</AppText>
+      <PlaceFacts place={place} onDial={dialNumber} />
+      {place.communitySourced && (
+        <Banner
+          icon={Users}
+          title="Community-sourced."
+          message="This listing may be out of date, so confirm before you go."
+        />
+      )}
+      <PlaceHours place={place} />
+      <RelatedContent placeId={place.id} />
+      <SourceNote sourceIds={place.sourceIds} />
+      {fallbackDialog}
+    </Screen>
+  );
+}
