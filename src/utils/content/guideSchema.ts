@@ -7,13 +7,37 @@ import {
   statusesSchema,
   textSchema,
 } from './fieldSchemas';
+import { glossaryTermSchema } from './glossarySchema';
 import { synonymGroupSchema } from './synonymSchema';
+import { wasteBinSchema } from './wasteBinSchema';
+
+/** In the order in which the app lists them. */
+export const GUIDE_TOPICS = [
+  'arriving',
+  'leaving',
+  'allowances',
+  'status',
+  'housing',
+  'driving',
+  'health',
+  'family',
+  'daily',
+  'shipping',
+] as const;
 
 export const guideSchema = v.strictObject({
   id: idSchema,
   title: textSchema,
+  /** One line below the title in a list. */
+  summary: textSchema,
+  /** Plain text that the guide shows before `body`. */
+  answer: textSchema,
+  topic: v.picklist(GUIDE_TOPICS),
+  /** The ascending sort key within `topic`. */
+  order: v.pipe(v.number(), v.integer()),
   phases: phasesSchema,
   statuses: statusesSchema,
+  keywords: v.optional(v.array(textSchema), []),
   taskIds: optionalIdListSchema,
   placeIds: optionalIdListSchema,
   body: textSchema,
@@ -22,8 +46,11 @@ export const guideSchema = v.strictObject({
 
 export const guideContentSchema = v.object({
   guides: v.array(guideSchema),
+  glossary: v.array(glossaryTermSchema),
+  wasteBins: v.array(wasteBinSchema),
   synonyms: v.array(synonymGroupSchema),
 });
 
 export type Guide = v.InferOutput<typeof guideSchema>;
+export type GuideTopic = Guide['topic'];
 export type GuideContent = v.InferOutput<typeof guideContentSchema>;
