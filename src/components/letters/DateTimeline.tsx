@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radii, spacing } from '../../theme/dimensions';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { formatDateWithYear, formatMediumDate } from '../../utils/calendar/formatDate';
+import type { IsoDate } from '../../utils/calendar/isoDate';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+type TimelineStep = { date: IsoDate; label: string };
+
+type DateTimelineProps = {
+  /** Null steps are omitted. The first step is highlighted with `highlightColor`. */
+  steps: (TimelineStep | null)[];
+  highlightColor: 'accent' | 'primary';
+  today: IsoDate;
+};
+
+const DOT_SIZE = 12;
+
+/** A column has room for the weekday or the year, not both. */
+function formatStepDate(date: IsoDate, today: IsoDate): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? formatMediumDate(date) : formatDateWithYear(date);
+}
+
+export function DateTimeline({ steps, highlightColor, today }: DateTimelineProps): ReactNode {
+  const styles = useStyles();
+  const highlight = useTheme().colors[highlightColor];
+  return (
+    <Card style={styles.card}>
+      {steps
+        .filter((step) => step !== null)
+        .map(({ date, label }, index) => (
+          <View key={label} accessible style={styles.step}>
+            <View style={styles.track}>
+              <View
+                style={[styles.dot, index === 0 && { borderColor: highlight, backgroundColor: highlight }]}
+              />
+              <View style={styles.line} />
+            </View>
+            <AppText variant="label" color={index === 0 ? highlightColor : 'text'}>
+              {formatStepDate(date, today)}
+            </AppText>
+            <AppText variant="secondary" color="textMuted">
+              {label}
+            </AppText>
+          </View>
+        ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.md },
+  step: { flexGrow: 1, maxWidth: '100%' },
+  track: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.control,
+  },
+  line: { flex: 1, height: 2, backgroundColor: colors.border },
+}));

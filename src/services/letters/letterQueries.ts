@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import type { IsoDate } from '../../utils/calendar/isoDate';
+import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClock';
+import type { Letter } from '../../utils/letters/letter';
+import { createNoticeCalendar, type NoticeCalendar } from '../../utils/letters/letterSchedule';
+import { summarizeLetters, type LetterSummary } from '../../utils/letters/summarizeLetter';
+import { useContentQuery } from '../content/contentQueries';
+import { useDatabaseMutation, type DatabaseMutation } from '../database/useDatabaseMutation';
+import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import type { Clock } from '../device/clock';
+import { homeAddressPreference } from '../preferences/homeAddressPreference';
+import { getPreferenceQueryKey } from '../preferences/preferenceQueries';
+import { useClockValue } from '../time/useClockValue';
+import { rememberedValuesPreference, saveDraftEdit, type DraftEdit } from './draftEditing';
+import {
+  deleteLetter,
+  listLetters,
+  saveDraft,
+  saveLetter,
+  saveSentLetter,
+  type DraftChange,
+  type SentChange,
+} from './letterRepository';
+
+const lettersQueryKey = ['letters'];
+
+function getGermanDate(clock: Clock): IsoDate {
+  return convertToWallClock(clock.getTimestampMs(), germanTimeZone).date;
+}
+
+/** Deadlines pass at German midnight, wherever the phone is. */
+export function useNoticeCalendar(): NoticeCalendar {
+  const { holidays } = useContentQuery();
+  const today = useClockValue(getGermanDate);
+  return useMemo(() => createNoticeCalendar(holidays, today), [holidays, today]);
+}
+
+export function useLettersQuery(): Letter[] {
+  return useDatabaseQuery(lettersQueryKey, listLetters);
+}
+
+export function useLetterSummaries(): LetterSummary[] {
+  const letters = useLettersQuery();
+  const templates = useContentQuery().letters;
+  const calendar = useNoticeCalendar();
+  return useMemo(() => summarizeLetters(letters, templates, calendar), [letters, templates, calendar]);
+}
+
+export function useSaveDraftEditMutation(): DatabaseMutation<DraftEdit> {
+  const preferenceKeys = [rememberedValuesPreference, homeAddressPreference].map(getPreferenceQueryKey);
+  return useDatabaseMutation([lettersQueryKey, ...preferenceKeys], saveDraftEdit);
+}
+
+export function useSaveDraftMutation(): DatabaseMutation<DraftChange> {
+  return useDatabaseMutation([lettersQueryKey], saveDraft);
+}
+
+export function useSaveSentLetterMutation(): DatabaseMutation<SentChange> {
+  return useDatabaseMutation([lettersQueryKey], saveSentLetter);
+}
+
+export function useSaveLetterMutation(): DatabaseMutation<Letter> {
+  return useDatabaseMutation([lettersQueryKey], ({ database }, letter: Letter) =>
+    saveLetter(database, letter),
+  );
+}
+
+/** Resolves to the deleted letter, which useSaveLetterMutation restores. */
+export function useDeleteLetterMutation(): DatabaseMutation<Letter, Letter> {
+  return useDatabaseMutation([lettersQueryKey], ({ database }, letter: Letter) => {
+    deleteLetter(database, letter.id);
+    return letter;
+  });
+}
