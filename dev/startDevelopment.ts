@@ -11,7 +11,12 @@ const RELAY_URL = `http://127.0.0.1:${DEVELOPMENT_RELAY_PORT}`;
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
 // The same variables as the `expo` script in package.json.
-const environment = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const environment = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -19,7 +24,11 @@ function findLanAddress(): string {
 }
 
 /** Runs Node without a shell or npm in between, so that a signal reaches the server itself. */
-function spawnWithPrefix(name: string, nodeArguments: string[], variables: Record<string, string>): ChildProcess {
+function spawnWithPrefix(
+  name: string,
+  nodeArguments: string[],
+  variables: Record<string, string>,
+): ChildProcess {
   const server = spawn(process.execPath, nodeArguments, { env: { ...environment, ...variables } });
   for (const input of [server.stdout, server.stderr]) {
     createInterface({ input }).on('line', (line) => console.log(`[${name}] ${line}`));
@@ -35,10 +44,14 @@ console.log(`
 
 const servers = {
   // Inherits the terminal for Expo's QR code and keyboard commands.
-  phone: spawn(process.execPath, [EXPO_CLI, 'start', '--port', String(PHONE_PORT), ...process.argv.slice(2)], {
-    env: environment,
-    stdio: 'inherit',
-  }),
+  phone: spawn(
+    process.execPath,
+    [EXPO_CLI, 'start', '--port', String(PHONE_PORT), ...process.argv.slice(2)],
+    {
+      env: environment,
+      stdio: 'inherit',
+    },
+  ),
   preview: spawnWithPrefix(
     'preview',
     [EXPO_CLI, 'start', 'dev/preview', '--localhost', '--port', String(PREVIEW_PORT)],

@@ -1,0 +1,4 @@
+import { createInMemoryEnvelopeStore } from '../../dev/relay/inMemoryEnvelopeStore';
+import { describeRelayContract } from './support/relayContract';
+
+describeRelayContract(createInMemoryEnvelopeStore);
