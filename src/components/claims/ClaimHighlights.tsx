@@ -1,5 +1,45 @@
+import { router } from 'expo-router';
+import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
+import { useClaimPeriods } from '../../services/claims/claimQueries';
+import { useStaysQuery } from '../../services/claims/stayQueries';
+import { useContentQuery } from '../../services/content/contentQueries';
+import { useToday } from '../../services/time/useClockValue';
+import { ALLOWANCE_TERMS, describeStayProgress } from '../../utils/claims/describeClaim';
+import { findRunningStay } from '../../utils/claims/stay';
+import { listStayNotices } from '../../utils/claims/stayNotices';
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { NoticeBanners } from './NoticeBanners';
+import { ReadyClaimRow } from './ReadyClaimRow';
 
+/** Home's section for a running stay and the claims that are ready to file. */
 export function ClaimHighlights(): ReactNode {
-  return null;
+  const { allowanceRules } = useContentQuery();
+  const today = useToday();
+  const runningStay = findRunningStay(useStaysQuery(), today);
+  const readyPeriods = useClaimPeriods().filter(({ status }) => status === 'ready');
+  if (!runningStay && readyPeriods.length === 0) return null;
+  return (
+    <Section
+      title="Your stay"
+      action={runningStay && { label: 'Log a receipt', onPress: () => router.navigate('/forms/receipt') }}
+    >
+      <RowGroup>
+        {runningStay && (
+          <ListRow
+            icon={BedDouble}
+            title={describeStayProgress(runningStay, today)}
+            subtitle={ALLOWANCE_TERMS[runningStay.allowance].fullName}
+            onPress={() => router.navigate('/money?section=receipts')}
+          />
+        )}
+        {readyPeriods.map((period) => (
+          <ReadyClaimRow key={period.startDate} period={period} />
+        ))}
+      </RowGroup>
+      {runningStay && <NoticeBanners notices={listStayNotices(allowanceRules, runningStay, today)} />}
+    </Section>
+  );
 }

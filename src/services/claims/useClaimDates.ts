@@ -1,6 +1,10 @@
+import { useMemo } from 'react';
 import type { DatedItem } from '../../utils/calendar/datedItem';
+import { listClaimDates } from '../../utils/claims/claimDates';
+import { useClaimPeriods } from './claimQueries';
 
-/** One item per claim that is not yet filed, on the day that it becomes ready to file. */
+/** The claim dates for the agenda and reminders. The array changes only with a stay, the content or the date. */
 export function useClaimDates(): DatedItem[] {
-  return [];
+  const periods = useClaimPeriods();
+  return useMemo(() => listClaimDates(periods), [periods]);
 }

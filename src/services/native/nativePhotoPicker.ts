@@ -22,8 +22,9 @@ export const nativePhotoPicker: PhotoPicker = {
       moveNativeFile(await writeResizedJpeg(asset.uri, PHOTO_LONG_EDGE_PIXELS), outputPath);
       return 'saved';
     } finally {
-      // The asset is the picker's copy in the app's cache, and it can contain location metadata.
-      new File(asset.uri).delete();
+      // A file URI is the picker's copy in the cache, which can contain location metadata. For a file of unknown
+      // type Android returns the content URI of the user's original instead.
+      if (asset.uri.startsWith('file:')) new File(asset.uri).delete();
     }
   },
 };

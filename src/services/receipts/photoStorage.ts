@@ -1,3 +1,4 @@
+import type { Receipt } from '../../utils/receipts/receipt';
 import type { Dependencies } from '../dependencies';
 import type { FilePath, FileStore } from '../device/fileStore';
 import type { RandomSource } from '../device/randomSource';
@@ -18,6 +19,10 @@ export function getPhotoFilePath(photoPath: string): FilePath {
 
 export function hasPhotoFile(fileStore: FileStore, photoPath: string): boolean {
   return fileStore.hasFile(getPhotoFilePath(photoPath));
+}
+
+export function hasMissingPhoto(fileStore: FileStore, { photoPaths }: Receipt): boolean {
+  return photoPaths.some((photoPath) => !hasPhotoFile(fileStore, photoPath));
 }
 
 /** Deletes each photo that no row refers to. The photos of an open form have no row yet. */

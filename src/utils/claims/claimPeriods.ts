@@ -53,11 +53,15 @@ export function listClaimPeriods(rules: AllowanceRules, stay: Stay, today: IsoDa
   return periods;
 }
 
-export function isFiled({ status }: ClaimPeriod): boolean {
-  return status === 'filed' || status === 'paid';
+export function getFilingStatus({ status }: ClaimPeriod): FilingStatus | null {
+  return status === 'filed' || status === 'paid' ? status : null;
 }
 
-export function includesDate({ startDate, endDate }: ClaimPeriod, date: IsoDate): boolean {
+export function isFiled(period: ClaimPeriod): boolean {
+  return getFilingStatus(period) !== null;
+}
+
+function includesDate({ startDate, endDate }: ClaimPeriod, date: IsoDate): boolean {
   return startDate <= date && date <= endDate;
 }
 
@@ -71,4 +75,16 @@ export function setFilingStatus(
     ...stay,
     filings: status ? [...otherFilings, { firstDayNumber, dayCount, status }] : otherFilings,
   };
+}
+
+/** The period that most needs attention: today's, else the oldest unfiled one, else the last that awaits payment. */
+export function selectFeaturedPeriod(
+  periods: readonly ClaimPeriod[],
+  today: IsoDate,
+): ClaimPeriod | undefined {
+  return (
+    periods.find((period) => includesDate(period, today)) ??
+    periods.find((period) => !isFiled(period)) ??
+    periods.findLast(({ status }) => status === 'filed')
+  );
 }

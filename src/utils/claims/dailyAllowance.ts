@@ -13,25 +13,35 @@ type TlaDay = {
 /** `dayNumber` starts at 1. `perDiemCents` is the lodging rate plus the meals rate. */
 type TqsaDay = { occupants: Occupants; perDiemCents: number; stayType: StayType; dayNumber: number };
 
-/** Sums the percentages of everyone but the `baseCount` oldest occupants, whom the base percentage covers. */
-function sumAdditionalPercents(occupants: Occupants, baseCount: number, percents: AgeBandPercents): number {
-  const additionalCount = Math.max(0, occupants.age12OrOverCount + occupants.under12Count - baseCount);
-  const age12OrOverCount = Math.max(0, occupants.age12OrOverCount - baseCount);
-  const under12Count = additionalCount - age12OrOverCount;
-  return age12OrOverCount * percents.age12OrOverPercent + under12Count * percents.under12Percent;
+/** Returns one percentage for everyone but the `baseCount` oldest occupants, whom the base percentage covers. */
+function listAdditionalPercents(
+  occupants: Occupants,
+  baseCount: number,
+  percents: AgeBandPercents,
+): number[] {
+  const oldestFirstPercents = [
+    ...Array<number>(occupants.age12OrOverCount).fill(percents.age12OrOverPercent),
+    ...Array<number>(occupants.under12Count).fill(percents.under12Percent),
+  ];
+  return oldestFirstPercents.slice(baseCount);
 }
 
-export function calculateTlaSharePercent({ tla }: AllowanceRules, occupants: Occupants): number {
-  if (occupants.age12OrOverCount + occupants.under12Count === 1) return tla.oneOccupantPercent;
-  return tla.twoOccupantsPercent + sumAdditionalPercents(occupants, 2, tla);
+export function sumPercents(percents: readonly number[]): number {
+  return percents.reduce((total, percent) => total + percent, 0);
+}
+
+/** The terms whose sum is the household's share of the per diem rates. */
+export function listTlaSharePercents({ tla }: AllowanceRules, occupants: Occupants): number[] {
+  if (occupants.age12OrOverCount + occupants.under12Count === 1) return [tla.oneOccupantPercent];
+  return [tla.twoOccupantsPercent, ...listAdditionalPercents(occupants, 2, tla)];
 }
 
 export function calculateTlaLodgingCeilingCents(rules: AllowanceRules, day: TlaDay): number {
-  return calculatePercentCents(day.lodgingRateCents, calculateTlaSharePercent(rules, day.occupants));
+  return calculatePercentCents(day.lodgingRateCents, sumPercents(listTlaSharePercents(rules, day.occupants)));
 }
 
 export function calculateTlaMealsCents(rules: AllowanceRules, day: TlaDay): number {
-  const sharePercent = calculateTlaSharePercent(rules, day.occupants);
+  const sharePercent = sumPercents(listTlaSharePercents(rules, day.occupants));
   const mealsPercent = day.isMealsRateHalved ? rules.tla.kitchenMealsPercent : 100;
   return calculatePercentCents(day.mealsRateCents, (sharePercent * mealsPercent) / 100);
 }
@@ -42,16 +52,14 @@ export function calculateTlaDayCents(rules: AllowanceRules, day: TlaDay): number
   return lodgingCents + calculateTlaMealsCents(rules, day);
 }
 
-export function calculateTqsaSharePercent(
-  { tqsa }: AllowanceRules,
-  day: Omit<TqsaDay, 'perDiemCents'>,
-): number {
+/** The terms whose sum is the household's share of the per diem on `day.dayNumber`. */
+export function listTqsaSharePercents({ tqsa }: AllowanceRules, day: TqsaDay): number[] {
   const tiers = tqsa.tiers[day.stayType];
   const tier = tiers.findLast(({ firstDayNumber }) => firstDayNumber <= day.dayNumber) ?? tiers[0];
-  return tier.firstOccupantPercent + sumAdditionalPercents(day.occupants, 1, tier);
+  return [tier.firstOccupantPercent, ...listAdditionalPercents(day.occupants, 1, tier)];
 }
 
 /** The most that Temporary Quarters Subsistence Allowance pays for one day. */
 export function calculateTqsaCeilingCents(rules: AllowanceRules, day: TqsaDay): number {
-  return calculatePercentCents(day.perDiemCents, calculateTqsaSharePercent(rules, day));
+  return calculatePercentCents(day.perDiemCents, sumPercents(listTqsaSharePercents(rules, day)));
 }

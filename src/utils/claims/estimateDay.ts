@@ -3,9 +3,9 @@ import {
   calculateTlaDayCents,
   calculateTlaLodgingCeilingCents,
   calculateTlaMealsCents,
-  calculateTlaSharePercent,
+  listTlaSharePercents,
   calculateTqsaCeilingCents,
-  calculateTqsaSharePercent,
+  listTqsaSharePercents,
 } from './dailyAllowance';
 import { countNights, type Stay, type StayRates } from './stay';
 
@@ -13,7 +13,7 @@ import { countNights, type Stay, type StayRates } from './stay';
 export type DayEstimate = {
   lodgingRateCents: number;
   mealsRateCents: number;
-  sharePercent: number;
+  sharePercents: number[];
   isMealsRateHalved: boolean;
   /** Limits lodging under TLA, and all spending under TQSA. */
   ceilingCents: number;
@@ -50,7 +50,7 @@ export function estimateDay(
     return {
       lodgingRateCents,
       mealsRateCents,
-      sharePercent: calculateTlaSharePercent(rules, occupants),
+      sharePercents: listTlaSharePercents(rules, occupants),
       isMealsRateHalved,
       ceilingCents: calculateTlaLodgingCeilingCents(rules, day),
       flatMealsCents: calculateTlaMealsCents(rules, day),
@@ -63,7 +63,7 @@ export function estimateDay(
   return {
     lodgingRateCents,
     mealsRateCents,
-    sharePercent: calculateTqsaSharePercent(rules, day),
+    sharePercents: listTqsaSharePercents(rules, day),
     isMealsRateHalved: false,
     ceilingCents,
     flatMealsCents: 0,

@@ -1,10 +1,8 @@
+import { MAX_NIGHT_COUNT } from '../../config/moneyLimits';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
 
-export const ALLOWANCES = ['tla', 'tqsa', 'none'] as const;
-export const STAY_TYPES = ['arrival', 'departure'] as const;
-
-export type Allowance = (typeof ALLOWANCES)[number];
-export type StayType = (typeof STAY_TYPES)[number];
+export type Allowance = 'tla' | 'tqsa' | 'none';
+export type StayType = 'arrival' | 'departure';
 
 /** Includes the sponsor. */
 export type Occupants = { age12OrOverCount: number; under12Count: number };
@@ -86,4 +84,14 @@ export function getRatesOnDate(stay: Stay, date: IsoDate): StayRates {
     };
   }
   return rates;
+}
+
+/** Returns the latest stay that has begun, unless it has checked out. `stays` lists the earliest first. */
+export function findRunningStay(stays: readonly Stay[], today: IsoDate): Stay | undefined {
+  const stay = stays.findLast(({ checkInDate }) => checkInDate <= today);
+  return stay && getDayNumber(stay, today) <= Math.min(countNights(stay), MAX_NIGHT_COUNT) ? stay : undefined;
+}
+
+export function removeRateChange(stay: Stay, startDate: IsoDate): Stay {
+  return { ...stay, rateChanges: stay.rateChanges.filter((change) => change.startDate !== startDate) };
 }

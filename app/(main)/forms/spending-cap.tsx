@@ -1,0 +1,1 @@
+export { SpendingCapFormScreen as default } from '../../../src/components/budget/SpendingCapFormScreen';

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/dimensions';
+import type { Claim } from '../../utils/claims/buildClaim';
+import { describeClaimAmount } from '../../utils/claims/describeClaim';
+import { AppText } from '../ui/AppText';
+import { ClaimStatusBadge } from './ClaimStatusBadge';
+
+export function ClaimHeadline({ claim, label }: { claim: Claim; label: string }): ReactNode {
+  const { amount, caption, euroNote } = describeClaimAmount(claim);
+  return (
+    <View>
+      <View style={[styles.row, styles.labelRow]}>
+        <AppText variant="secondaryStrong" color="textMuted" style={styles.text}>
+          {label}
+        </AppText>
+        <ClaimStatusBadge period={claim} />
+      </View>
+      <View style={styles.row}>
+        <AppText variant="figure" style={styles.text}>
+          {amount}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {caption}
+        </AppText>
+      </View>
+      {euroNote !== null && (
+        <AppText variant="secondary" color="textMuted">
+          {euroNote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  labelRow: { alignItems: 'center', justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
+});

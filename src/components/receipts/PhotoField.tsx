@@ -1,0 +1,93 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MAX_PHOTOS_PER_RECEIPT } from '../../config/moneyLimits';
+import { useDependencies } from '../../services/dependencies';
+import type { PhotoSource } from '../../services/device/photoPicker';
+import type { PickPhotoMutation } from '../../services/receipts/usePickPhotoMutation';
+import { spacing } from '../../theme/dimensions';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/form/Field';
+import type { Option } from '../ui/options';
+import { PhotoThumbnail } from './PhotoThumbnail';
+
+const SOURCE_OPTIONS: Option<PhotoSource>[] = [
+  { value: 'camera', label: 'Take photo', icon: Camera },
+  { value: 'library', label: 'Choose photo', icon: Images },
+];
+
+type PhotoFieldProps = {
+  value: string[];
+  onChange: (photoPaths: string[]) => void;
+  errorMessage?: string;
+  pickPhotoMutation: PickPhotoMutation;
+};
+
+export function PhotoField({
+  value: photoPaths,
+  onChange,
+  errorMessage,
+  pickPhotoMutation,
+}: PhotoFieldProps): ReactNode {
+  const { linkOpener } = useDependencies();
+  const isFull = photoPaths.length >= MAX_PHOTOS_PER_RECEIPT;
+  const pendingSource = pickPhotoMutation.isPending ? pickPhotoMutation.variables.source : null;
+
+  function pickPhoto(source: PhotoSource): void {
+    Keyboard.dismiss();
+    pickPhotoMutation.mutate({ source, onPicked: (photoPath) => onChange([...photoPaths, photoPath]) });
+  }
+
+  return (
+    <Field
+      label="Photos"
+      hint={isFull ? `A receipt holds up to ${MAX_PHOTOS_PER_RECEIPT} photos.` : undefined}
+      errorMessage={errorMessage}
+    >
+      {photoPaths.length > 0 && (
+        <View style={styles.row}>
+          {photoPaths.map((photoPath, index) => (
+            <PhotoThumbnail
+              key={photoPath}
+              photoPath={photoPath}
+              photoNumber={index + 1}
+              onRemove={() => onChange(photoPaths.filter((path) => path !== photoPath))}
+            />
+          ))}
+        </View>
+      )}
+      {!isFull && (
+        <View style={styles.row}>
+          {SOURCE_OPTIONS.map(({ value: source, label, icon }) => (
+            <Button
+              key={source}
+              label={label}
+              icon={icon}
+              variant="secondary"
+              isBusy={pendingSource === source}
+              isDisabled={pendingSource !== null}
+              onPress={() => pickPhoto(source)}
+              style={styles.button}
+            />
+          ))}
+        </View>
+      )}
+      {pickPhotoMutation.data === 'denied' && (
+        <Banner
+          icon={CameraOff}
+          title="The camera is off for this app."
+          message="Choose a photo instead, or save without one."
+          action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,107 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { MAX_ENTRIES_PER_DAY } from '../../config/moneyLimits';
+import { useDependencies } from '../../services/dependencies';
+import {
+  useDeleteReceiptMutation,
+  useRestoreReceiptMutation,
+  useSaveReceiptMutation,
+} from '../../services/receipts/receiptQueries';
+import { usePickPhotoMutation } from '../../services/receipts/usePickPhotoMutation';
+import { formatMediumDate } from '../../utils/calendar/formatDate';
+import { listFieldErrors } from '../../utils/money/fieldSchemas';
+import { describeNights } from '../../utils/receipts/describeReceipt';
+import { RECEIPT_KIND_LABELS, type Receipt } from '../../utils/receipts/receipt';
+import { createReceiptSchema, type ReceiptDraft } from '../../utils/receipts/receiptDraft';
+import { AmountFields } from '../money/AmountFields';
+import { ChoiceField } from '../ui/form/ChoiceField';
+import { FormSheet } from '../ui/form/FormSheet';
+import { PickerField } from '../ui/form/PickerField';
+import { TextField } from '../ui/form/TextField';
+import { useSheetForm, type FormErrors } from '../ui/form/useSheetForm';
+import { IconButton } from '../ui/IconButton';
+import { createOptions } from '../ui/options';
+import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
+import { KIND_APPEARANCE } from './kindAppearance';
+import { PhotoField } from './PhotoField';
+
+const KIND_OPTIONS = createOptions(RECEIPT_KIND_LABELS).map((option) => ({
+  ...option,
+  icon: KIND_APPEARANCE[option.value].icon,
+}));
+
+/** Edits `receipt`, or adds one if it is omitted. */
+export function ReceiptForm({
+  receipt,
+  initialValues,
+}: {
+  receipt?: Receipt;
+  initialValues: ReceiptDraft;
+}): ReactNode {
+  const { randomSource } = useDependencies();
+  const saveReceiptMutation = useSaveReceiptMutation();
+  const pickPhotoMutation = usePickPhotoMutation();
+
+  async function saveDraft(draft: ReceiptDraft): Promise<FormErrors<ReceiptDraft> | void> {
+    if (pickPhotoMutation.isPending)
+      return { photoPaths: 'The photo isn’t ready yet. Save again in a moment.' };
+    const result = await saveReceiptMutation.mutateAsync({
+      id: receipt?.id ?? randomSource.createUuid(),
+      ...v.parse(createReceiptSchema(draft), draft),
+    });
+    if (result.status === 'dayFull') {
+      return {
+        date: `${formatMediumDate(result.date)} already has ${MAX_ENTRIES_PER_DAY} entries, the most for one day. Combine two or choose another day.`,
+      };
+    }
+  }
+
+  const form = useSheetForm({
+    initialValues,
+    validate: (draft) => listFieldErrors(createReceiptSchema(draft), draft),
+    onSave: saveDraft,
+  });
+  const deleteReceipt = useDeleteWithUndo({
+    message: 'Receipt deleted',
+    deleteMutation: useDeleteReceiptMutation(),
+    restoreMutation: useRestoreReceiptMutation(),
+    onDeleted: form.finishForm,
+  });
+  const isLodging = form.values.kind === 'lodging';
+  return (
+    <FormSheet
+      form={form}
+      title={receipt ? 'Edit receipt' : 'New receipt'}
+      headerActions={
+        receipt && (
+          <IconButton
+            icon={Trash}
+            variant="danger"
+            label="Delete receipt"
+            onPress={() => deleteReceipt(receipt)}
+          />
+        )
+      }
+    >
+      <AmountFields
+        amountProps={form.getControlProps('amount')}
+        currencyProps={form.getControlProps('currency')}
+        autoFocus={!receipt}
+      />
+      <ChoiceField label="What for?" options={KIND_OPTIONS} {...form.getControlProps('kind')} />
+      <PickerField mode="date" label={isLodging ? 'First night' : 'Date'} {...form.getControlProps('date')} />
+      {isLodging && (
+        <TextField
+          label="Nights on this bill"
+          inputMode="numeric"
+          selectTextOnFocus
+          hint={describeNights(form.values)}
+          {...form.getControlProps('nightCount')}
+        />
+      )}
+      <PhotoField pickPhotoMutation={pickPhotoMutation} {...form.getControlProps('photoPaths')} />
+      <TextField label="Note" placeholder="Optional" {...form.getControlProps('note')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatShortDate } from '../calendar/formatDate';
+import type { IsoDate } from '../calendar/isoDate';
+import { formatExchangeRate } from '../money/exchangeRate';
+import { formatDollars } from '../money/formatMoney';
+import { formatCount } from '../text/formatCount';
+import { joinDetails } from '../text/joinDetails';
+import { ALLOWANCE_TERMS } from './describeClaim';
+import type { Stay, StayRates } from './stay';
+
+/** "Jun 15 to Jul 26 · 41 nights approved" */
+export function describeStayLength(
+  { allowance, checkInDate, checkOutDate, dayLimit }: Stay,
+  today: IsoDate,
+): string {
+  const checkInText = formatShortDate(checkInDate, today);
+  return joinDetails([
+    checkOutDate === null
+      ? `From ${checkInText}, no check-out yet`
+      : `${checkInText} to ${formatShortDate(checkOutDate, today)}`,
+    allowance !== 'none' && `${formatCount(dayLimit, ALLOWANCE_TERMS[allowance].dayNoun)} approved`,
+  ]);
+}
+
+/** "$200.00 lodging · $100.00 meals · $1.08 a euro" */
+export function describeRates({ lodgingRateCents, mealsRateCents, exchangeRateMicros }: StayRates): string {
+  const ratesText = joinDetails([
+    lodgingRateCents !== null && `${formatDollars(lodgingRateCents)} lodging`,
+    mealsRateCents !== null && `${formatDollars(mealsRateCents)} meals`,
+    exchangeRateMicros !== null && `$${formatExchangeRate(exchangeRateMicros)} a euro`,
+  ]);
+  return ratesText || 'None entered';
+}

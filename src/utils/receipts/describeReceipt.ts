@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { formatMediumDate } from '../calendar/formatDate';
+import { addCalendarDays } from '../calendar/isoDate';
+import { nightCountSchema } from '../money/fieldSchemas';
+import { formatMoney } from '../money/formatMoney';
+import { parseAmount } from '../money/parseAmount';
+import { joinDetails } from '../text/joinDetails';
+import type { ReceiptDraft } from './receiptDraft';
+import type { ReceiptEntry } from './receiptEntries';
+
+function describePhotos(photoCount: number, isPhotoMissing: boolean): string | null {
+  if (isPhotoMissing) return 'Photo missing';
+  if (photoCount === 0) return null;
+  return photoCount === 1 ? 'Photo' : `${photoCount} photos`;
+}
+
+/** "Ramstein Inn · 2 of 10 nights · Photo" */
+export function describeEntry({ receipt, nightIndex }: ReceiptEntry, isPhotoMissing: boolean): string {
+  const { note, nightCount, photoPaths } = receipt;
+  return joinDetails([
+    note,
+    nightCount > 1 && `${nightIndex + 1} of ${nightCount} nights`,
+    describePhotos(photoPaths.length, isPhotoMissing),
+  ]);
+}
+
+/** Restates a lodging draft as the hotel bill prints it, so that the user can compare the two. */
+export function describeNights({ amount, currency, date, nightCount }: ReceiptDraft): string | undefined {
+  const nights = v.safeParse(nightCountSchema, nightCount);
+  if (!nights.success) return undefined;
+  const rangeText = `Up to the morning of ${formatMediumDate(addCalendarDays(date, nights.output))}`;
+  const total = parseAmount(amount);
+  if ('error' in total || nights.output === 1) return `${rangeText}.`;
+  const qualifier = total.amountCents % nights.output === 0 ? '' : 'about ';
+  return `${rangeText}, at ${qualifier}${formatMoney(Math.round(total.amountCents / nights.output), currency)} a night.`;
+}
