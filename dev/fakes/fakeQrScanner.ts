@@ -16,7 +16,6 @@ export function createFakeQrScanner(): FakeQrScanner {
   const qrScanner: FakeQrScanner = {
     isPermissionGranted: true,
     mountedView: null,
-    hasPermission: async () => qrScanner.isPermissionGranted,
     requestPermission: async () => qrScanner.isPermissionGranted,
     ScannerView: function FakeScannerView(viewProps) {
       useEffect(() => registerView(viewProps), [viewProps]);

@@ -7,7 +7,6 @@ export type ScannerViewProps = {
 };
 
 export type QrScanner = {
-  hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the user can still be asked. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
   /** A camera preview that fills its parent. Mount it only with permission. */

@@ -15,7 +15,6 @@ function NativeScannerView({ onScan, onCameraError }: ScannerViewProps): ReactNo
 }
 
 export const nativeQrScanner: QrScanner = {
-  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   ScannerView: NativeScannerView,
 };

@@ -6,7 +6,7 @@ import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import { getPreferenceQueryKey } from '../preferences/preferenceQueries';
 import { writePreference } from '../preferences/preferenceRepository';
 import { profileQueryKey } from '../profile/profileQueries';
-import { saveProfile } from '../profile/profileRepository';
+import { readProfile, saveProfile } from '../profile/profileRepository';
 import { useSyncController } from '../sync/syncContext';
 import { nicknamePreference } from './nicknamePreference';
 import {
@@ -38,11 +38,12 @@ export function useDismissUnpairNoticeMutation(): DatabaseMutation<void> {
   return useDatabaseMutation([pairingQueryKey], ({ database }) => deleteUnpairNotice(database));
 }
 
-/** Also creates the profile of a phone that joins without onboarding. */
 export function useSaveIdentityMutation(): DatabaseMutation<Identity> {
   const queryKeys = [profileQueryKey, getPreferenceQueryKey(nicknamePreference)];
   return useDatabaseMutation(queryKeys, (dependencies, { nickname, role }: Identity) => {
-    saveProfile(dependencies, { role });
+    // A phone that joins without onboarding has no profile yet. Home asks it for the notification permission.
+    const notifyDaily = readProfile(dependencies.database)?.notifyDaily ?? true;
+    saveProfile(dependencies, { role, notifyDaily });
     writePreference(dependencies.database, nicknamePreference, nickname);
   });
 }

@@ -32,7 +32,12 @@ test('gives both phones the same key and opposite addresses', async () => {
   const { hostResult, joinerResult } = await runHandshake(await createTwoPhones());
 
   const { sharedKey, sendPairId, receivePairId } = hostResult.secret;
-  expect(joinerResult.secret).toEqual({ side: 'joiner', sharedKey, sendPairId: receivePairId, receivePairId: sendPairId });
+  expect(joinerResult.secret).toEqual({
+    side: 'joiner',
+    sharedKey,
+    sendPairId: receivePairId,
+    receivePairId: sendPairId,
+  });
 });
 
 test('posts only public keys until a user confirms', async () => {
@@ -43,7 +48,9 @@ test('posts only public keys until a user confirms', async () => {
   await runHandshake(phones);
   await runSyncCycle();
 
-  const byteCounts = phones.envelopeStore.listRows().map(({ envelope }) => Buffer.byteLength(envelope.ciphertext, 'base64'));
+  const byteCounts = phones.envelopeStore
+    .listRows()
+    .map(({ envelope }) => Buffer.byteLength(envelope.ciphertext, 'base64'));
   expect(byteCounts).toEqual([32, 32]);
 });
 
@@ -111,7 +118,9 @@ test('completes although the response to the joiner’s key is lost', async () =
   const joinerResultPromise = joinWithCode(joiner, code);
   await jest.advanceTimersByTimeAsync(2000);
 
-  expect(await joinerResultPromise).toMatchObject({ comparisonNumber: (await resultPromise).comparisonNumber });
+  expect(await joinerResultPromise).toMatchObject({
+    comparisonNumber: (await resultPromise).comparisonNumber,
+  });
 });
 
 test('expires after 10 minutes', async () => {
@@ -147,5 +156,7 @@ test('fails without a retry if the host starts offline', async () => {
   const { host } = await createTwoPhones();
   host.relayClient.failure = {};
 
-  expect(await hostHandshake(host, jest.fn(), new AbortController().signal)).toEqual({ failure: 'relayUnavailable' });
+  expect(await hostHandshake(host, jest.fn(), new AbortController().signal)).toEqual({
+    failure: 'relayUnavailable',
+  });
 });

@@ -10,7 +10,13 @@ import { decryptEnvelope } from '../../../src/utils/sync/envelopeEncryption';
 import { MAX_CIPHERTEXT_BYTES, measureBase64Bytes } from '../../../src/utils/sync/wireSchema';
 import { rejectDatabaseWrites } from '../../support/testDatabase';
 import { HOST_SECRET, JOINER_SECRET, pairPhones } from '../../support/testPhone';
-import { createPairedPhones, createTwoPhones, deliverToHost, readSyncStatus, runSyncCycle } from './support/twoPhones';
+import {
+  createPairedPhones,
+  createTwoPhones,
+  deliverToHost,
+  readSyncStatus,
+  runSyncCycle,
+} from './support/twoPhones';
 
 const STATE_KEY = 'task/book-lodging/state';
 const NOTES_KEY = 'task/book-lodging/notes';
@@ -37,7 +43,10 @@ describe('first sync', () => {
   test('stores the partner’s nickname and device id', async () => {
     const { host, joiner } = await createPairedPhones();
 
-    expect(readPartner(host.database)).toEqual({ name: 'Sam', deviceId: requireProfile(joiner.database).deviceId });
+    expect(readPartner(host.database)).toEqual({
+      name: 'Sam',
+      deviceId: requireProfile(joiner.database).deviceId,
+    });
   });
 
   test('keeps the host’s household although the joiner’s clock is a year ahead', async () => {
@@ -49,7 +58,10 @@ describe('first sync', () => {
     await pairPhones(host, joiner);
     await runSyncCycle();
 
-    expect([host, joiner].map((phone) => phone.readValue('household/status'))).toEqual(['civilian', 'civilian']);
+    expect([host, joiner].map((phone) => phone.readValue('household/status'))).toEqual([
+      'civilian',
+      'civilian',
+    ]);
   });
 
   test('keeps the host’s household if the joiner finishes onboarding before the first message', async () => {
@@ -63,7 +75,10 @@ describe('first sync', () => {
     host.launchApp();
     await runSyncCycle();
 
-    expect([host, joiner].map((phone) => phone.readValue('household/status'))).toEqual(['civilian', 'civilian']);
+    expect([host, joiner].map((phone) => phone.readValue('household/status'))).toEqual([
+      'civilian',
+      'civilian',
+    ]);
   });
 
   test('keeps the progress that the joiner made before pairing', async () => {
@@ -149,12 +164,17 @@ describe('merging', () => {
         const addNote = () => saveTaskNotes(phone, { taskId: crypto.randomUUID(), notes: '"€'.repeat(1000) });
         while (addNote() === 'saved');
         for (let index = 0; index < 300; index++) {
-          saveTaskState(phone, { task: { id: `register-the-vehicle-${index}`, assignee: 'each' }, state: 'done' });
+          saveTaskState(phone, {
+            task: { id: `register-the-vehicle-${index}`, assignee: 'each' },
+            state: 'done',
+          });
         }
       }
     });
 
-    const largestByteCount = Math.max(...insertSpy.mock.calls.map(([, { ciphertext }]) => measureBase64Bytes(ciphertext)));
+    const largestByteCount = Math.max(
+      ...insertSpy.mock.calls.map(([, { ciphertext }]) => measureBase64Bytes(ciphertext)),
+    );
     expect(largestByteCount).toBeGreaterThan(480 * 1024);
     expect(largestByteCount).toBeLessThanOrEqual(MAX_CIPHERTEXT_BYTES);
   });
@@ -169,7 +189,9 @@ describe('once converged', () => {
 
     await jest.advanceTimersByTimeAsync(180_000);
 
-    const postedEntries = postSpy.mock.calls.map(([, envelope]) => decryptEnvelope(envelope, JOINER_SECRET).entries);
+    const postedEntries = postSpy.mock.calls.map(
+      ([, envelope]) => decryptEnvelope(envelope, JOINER_SECRET).entries,
+    );
     expect(postedEntries).toEqual([[], [], []]);
   });
 
@@ -183,7 +205,9 @@ describe('once converged', () => {
     joiner.launchApp();
     await jest.advanceTimersByTimeAsync(180_000);
 
-    expect(envelopeStore.listRows().map(({ envelope }) => decryptEnvelope(envelope, HOST_SECRET).entries)).toEqual([[]]);
+    expect(
+      envelopeStore.listRows().map(({ envelope }) => decryptEnvelope(envelope, HOST_SECRET).entries),
+    ).toEqual([[]]);
   });
 });
 

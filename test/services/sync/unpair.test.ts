@@ -1,11 +1,20 @@
 import { readPairing, readUnpairNotice } from '../../../src/services/pairing/pairingRepository';
 import { readPairingSecret } from '../../../src/services/pairing/secretRepository';
 import { HOST_SECRET, JOINER_SECRET } from '../../support/testPhone';
-import { createPairedPhones, createTwoPhones, deliverToHost, readSyncStatus, runSyncCycle } from './support/twoPhones';
+import {
+  createPairedPhones,
+  createTwoPhones,
+  deliverToHost,
+  readSyncStatus,
+  runSyncCycle,
+} from './support/twoPhones';
 
 /** Lists everything that remains of the pairing on both phones and at the relay. */
 function listPairingRecords({ host, joiner, envelopeStore }) {
-  const phoneRecords = [host, joiner].flatMap((phone) => [readPairing(phone.database), ...phone.secretStore.secrets.keys()]);
+  const phoneRecords = [host, joiner].flatMap((phone) => [
+    readPairing(phone.database),
+    ...phone.secretStore.secrets.keys(),
+  ]);
   return [...phoneRecords, ...envelopeStore.listRows()].filter((record) => record !== null);
 }
 
@@ -154,7 +163,11 @@ describe('the key is kept', () => {
   });
 
   test.each([
-    ['encrypted with another key', 'joiner', { ...JOINER_SECRET, sharedKey: Buffer.alloc(32).toString('base64') }],
+    [
+      'encrypted with another key',
+      'joiner',
+      { ...JOINER_SECRET, sharedKey: Buffer.alloc(32).toString('base64') },
+    ],
     ['reflected to its sender', 'host', JOINER_SECRET],
   ])('after an unpair message %s', async (_description, sender, secret) => {
     const { host, envelopeStore } = await createPairedPhones();

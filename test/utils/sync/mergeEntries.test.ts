@@ -44,7 +44,9 @@ test('merge is idempotent', () => {
 });
 
 test('the greater hlc wins over the greater value', () => {
-  expect(selectNewerEntries([{ key: 'k', value: 'a', hlc: 2 }], [{ key: 'k', value: 'z', hlc: 1 }])).toEqual([]);
+  expect(selectNewerEntries([{ key: 'k', value: 'a', hlc: 2 }], [{ key: 'k', value: 'z', hlc: 1 }])).toEqual(
+    [],
+  );
 });
 
 test('a tie compares values by code unit', () => {
@@ -67,5 +69,7 @@ test('the digest is SHA-512 of the rows sorted by code unit', () => {
     { key: 'B', value: 'null', hlc: 1 },
   ];
 
-  expect(calculateDigest(entries)).toBe(createHash('sha512').update('[["B",1,"null"],["a",2,"ü"]]').digest('base64'));
+  expect(calculateDigest(entries)).toBe(
+    createHash('sha512').update('[["B",1,"null"],["a",2,"ü"]]').digest('base64'),
+  );
 });

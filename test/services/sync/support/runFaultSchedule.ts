@@ -62,7 +62,10 @@ const FAULTS = [
     phone.terminateApp();
     phone.database.runStatement('DELETE FROM entries');
     for (const entry of entries) upsertEntry(phone.database, entry);
-    phone.database.runStatement('UPDATE pairing SET last_seq = ?, partner_digest = ?', Object.values(pairingRow));
+    phone.database.runStatement(
+      'UPDATE pairing SET last_seq = ?, partner_digest = ?',
+      Object.values(pairingRow),
+    );
     markRolledBackEdits(simulation);
     phone.launchApp();
   },

@@ -1,0 +1,1 @@
+export { IdentityFormScreen as default } from '../../../src/components/pairing/IdentityFormScreen';

@@ -1,0 +1,1 @@
+export { TeamUpScreen as default } from '../../../src/components/pairing/TeamUpScreen';
