@@ -25,8 +25,8 @@
   title: Winter
 - id: money-and-taxes
   title: Money and taxes
-- id: health-and-travel
-  title: Health and travel
+- id: family-and-travel
+  title: Family and travel
 
 # Outbound
 - id: planning-to-leave
