@@ -21,13 +21,13 @@ const MENU_GROUPS: MenuItem[][] = [
   [
     {
       title: 'Guides',
-      subtitle: 'Allowances, driving, housing and daily life',
+      subtitle: 'Allowances, driving and daily life',
       icon: BookOpen,
       route: '/guides',
     },
     {
       title: 'Letters',
-      subtitle: 'German notices, with the date to mail them',
+      subtitle: 'German notices and when to mail them',
       icon: Mail,
       route: '/letters',
     },
@@ -66,7 +66,7 @@ const MENU_GROUPS: MenuItem[][] = [
     },
     {
       title: 'Settings',
-      subtitle: 'Your move, reminders, backup and privacy',
+      subtitle: 'Your move, reminders and backup',
       icon: Settings,
       tone: 'neutral',
       route: '/settings',

@@ -6,7 +6,9 @@ import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeClosedDueDate } from '../../utils/checklist/describeClosedDueDate';
 import { Banner } from '../ui/Banner';
 
-export function ClosedDayBanner({ dueDate }: { dueDate: IsoDate }): ReactNode {
-  const notice = describeClosedDueDate(dueDate, useToday(), useContentQuery().holidays);
+type ClosedDayBannerProps = { dueDate: IsoDate; notBeforeDate?: IsoDate | null };
+
+export function ClosedDayBanner({ dueDate, notBeforeDate }: ClosedDayBannerProps): ReactNode {
+  const notice = describeClosedDueDate(dueDate, useToday(), useContentQuery().holidays, notBeforeDate);
   return notice && <Banner icon={CalendarOff} {...notice} />;
 }

@@ -48,7 +48,9 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
           />
         ))}
       </RowGroup>
-      {isOpen && task.dueDate !== null && <ClosedDayBanner dueDate={task.dueDate} />}
+      {isOpen && task.dueDate !== null && (
+        <ClosedDayBanner dueDate={task.dueDate} notBeforeDate={task.notBeforeDate} />
+      )}
     </>
   );
 }

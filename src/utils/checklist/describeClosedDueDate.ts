@@ -15,6 +15,7 @@ export function describeClosedDueDate(
   dueDate: IsoDate,
   today: IsoDate,
   holidays: readonly Holiday[],
+  notBeforeDate: IsoDate | null = null,
 ): ClosedDayNotice | null {
   const holidayDates = collectHolidayDates(holidays);
   if (dueDate < today || isBusinessDay(dueDate, holidayDates)) return null;
@@ -27,7 +28,12 @@ export function describeClosedDueDate(
 
   const lastOpenDate = findBusinessDayOnOrBefore(dueDate, holidayDates);
   const lastOpenText = formatLongDate(lastOpenDate, today);
-  if (lastOpenDate >= today) return { title, message: `Go by ${lastOpenText}.` };
   const nextOpenText = formatLongDate(findBusinessDayOnOrAfter(dueDate, holidayDates), today);
-  return { title, message: `The last open day was ${lastOpenText}. Offices reopen ${nextOpenText}.` };
+  if (notBeforeDate !== null && lastOpenDate < notBeforeDate) {
+    return { title, message: `${lastOpenText} would be too early. Offices reopen ${nextOpenText}.` };
+  }
+  if (lastOpenDate < today) {
+    return { title, message: `The last open day was ${lastOpenText}. Offices reopen ${nextOpenText}.` };
+  }
+  return { title, message: `Go by ${lastOpenText}.` };
 }

@@ -50,7 +50,10 @@ function spreadPassedSuggestions(tasks: readonly Task[], move: Move): void {
     .sort(compareDueDates);
   const dayCount = countCatchUpDays(passedTasks.length, move);
   passedTasks.forEach((task, index) => {
-    task.dueDate = addCalendarDays(move.planStartDate, Math.floor((index * dayCount) / passedTasks.length));
+    const offsetDays = task.template?.isTimeCritical
+      ? 0
+      : Math.floor((index * dayCount) / passedTasks.length);
+    task.dueDate = addCalendarDays(move.planStartDate, offsetDays);
   });
 }
 

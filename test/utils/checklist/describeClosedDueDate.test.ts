@@ -18,3 +18,9 @@ test('names the next open day once the last one has passed', () => {
 
   expect(notice.message).toBe('The last open day was Fri, May 28. Offices reopen Tue, June 1.');
 });
+
+test('does not advise an open day that precedes the "not before" date', () => {
+  const notice = describeClosedDueDate('2027-06-20', '2027-05-23', content.holidays, '2027-06-18');
+
+  expect(notice.message).toBe('Thu, June 17 would be too early. Offices reopen Mon, June 21.');
+});

@@ -101,6 +101,14 @@ describe('short notice', () => {
     expect(findTask(buildTasks(templates, { move, values }), 'c').dueDate).toBe('2027-05-11');
   });
 
+  test('puts a passed time-critical suggestion on the first day', () => {
+    const tasks = buildTasks([...templates, createTemplate('e', { keyOffset: -60, isTimeCritical: true })], {
+      move,
+    });
+
+    expect(findTask(tasks, 'e').dueDate).toBe('2027-05-11');
+  });
+
   test('leaves a missed deadline in the past', () => {
     const [task] = buildTasks([createTemplate('a', { keyOffset: -60, isDeadline: true })], { move });
 
