@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import { describeTaskStatus, type TaskStatusContext } from '../../utils/checklist/describeTaskStatus';
-import { isDueOnDeadline } from '../../utils/checklist/dueStatus';
+import { isDeadlineNext } from '../../utils/checklist/dueStatus';
 import { isBlocked } from '../../utils/checklist/rankTasks';
 import { ASSIGNEE_LABELS, type Task } from '../../utils/checklist/task';
 import { AppText } from '../ui/AppText';
@@ -42,7 +42,9 @@ export const TaskRow = memo(function TaskRow({ task, statusContext, onToggle }: 
           {status && (
             <View style={styles.status}>
               {isLocked && <Icon icon={Lock} color="textMuted" size={13} />}
-              {isOpen && isDueOnDeadline(task) && <Icon icon={AlarmClock} color={statusColor} size={13} />}
+              {isOpen && isDeadlineNext(task, statusContext.today) && (
+                <Icon icon={AlarmClock} color={statusColor} size={13} />
+              )}
               <AppText variant="secondary" color="textMuted" style={styles.statusText}>
                 {status.dueText !== null && (
                   <AppText

@@ -22,8 +22,9 @@ export function calculateTemplateDates(template: TaskTemplate, dates: TaskDates)
   const { dueRule } = template;
   if (!dueRule) return { dueDate: null, deadlineDate: null, notBeforeDate: null };
   const ruleDate = calculateDueDate(dueRule, dates);
+  const leadDate = template.leadDays ? applyOffset(ruleDate, -template.leadDays) : ruleDate;
   return {
-    dueDate: ruleDate ?? applyOffset(dates.keyDate, dueRule.fallbackOffsetDays),
+    dueDate: leadDate ?? applyOffset(dates.keyDate, dueRule.fallbackOffsetDays),
     deadlineDate: template.isDeadline ? ruleDate : null,
     notBeforeDate: applyOffset(dates[dueRule.relativeTo], template.notBeforeOffsetDays),
   };

@@ -6,9 +6,9 @@ import type { TaskSchedule } from './task';
 
 export type DueStatus = { text: string; urgency: 'overdue' | 'urgent' | 'normal' };
 
-/** True if a rule sets the task's due date, and no dependent task has pulled it earlier. */
-export function isDueOnDeadline({ dueDate, deadlineDate }: TaskSchedule): boolean {
-  return deadlineDate !== null && deadlineDate === dueDate;
+/** True if the task has a deadline and no earlier suggested date is still ahead. */
+export function isDeadlineNext({ dueDate, deadlineDate }: TaskSchedule, today: IsoDate): boolean {
+  return deadlineDate !== null && dueDate !== null && (dueDate === deadlineDate || dueDate < today);
 }
 
 function describeDeadline(deadlineDate: IsoDate, today: IsoDate): DueStatus {
@@ -28,7 +28,7 @@ export function describeDueStatus(
 ): DueStatus | null {
   const { dueDate, deadlineDate } = task;
   if (dueDate === null) return null;
-  if (deadlineDate !== null && (deadlineDate === dueDate || dueDate < today)) {
+  if (deadlineDate !== null && isDeadlineNext(task, today)) {
     return describeDeadline(deadlineDate, today);
   }
   // A missed deadline pulled this suggestion before the plan's start; the user never had that date to meet.

@@ -4,7 +4,7 @@ import { formatCount } from '../text/formatCount';
 import { getKeyEvent } from './countdown';
 import { describeDueRule } from './describeDueRule';
 import { calculateDueDate } from './dueDate';
-import type { DueStatus } from './dueStatus';
+import { isDeadlineNext, type DueStatus } from './dueStatus';
 import type { Move } from './household';
 import type { Task } from './task';
 
@@ -40,6 +40,7 @@ function explainSuggestedDate(task: Task, context: TaskDateContext): string | nu
   if (!dueRule) return 'Needed for a later task';
   const ruleDate = calculateDueDate(dueRule, { keyDate: context.move.keyDate, inputDate: context.inputDate });
   if (ruleDate === task.dueDate) return describeDueRule(dueRule, getEventName(task, context));
+  if (task.deadlineDate) return 'Leaves time before the deadline';
   if (task.isBeforePlanStart) return 'Replanned for your start';
   return ruleDate === null ? 'An estimate for now' : 'Moved to keep your tasks in order';
 }
@@ -68,7 +69,7 @@ export function listTaskDateRows(task: Task, context: TaskDateContext): TaskDate
   const ruleText = template?.dueRule ? describeDueRule(template.dueRule, eventName) : null;
   const rows: TaskDateRow[] = [];
   if (notBeforeDate) rows.push({ label: 'Not before', explanation: null, date: notBeforeDate, status: null });
-  if (dueDate && dueDate !== deadlineDate) rows.push(createSuggestionRow(task, dueDate, context));
+  if (dueDate && !isDeadlineNext(task, context.today)) rows.push(createSuggestionRow(task, dueDate, context));
   if (deadlineDate) {
     rows.push({
       label: 'Due',

@@ -50,6 +50,8 @@ export const taskTemplateSchema = v.strictObject({
   dueRule: v.optional(dueRuleSchema),
   /** `dueRule` states a requirement rather than a suggestion. */
   isDeadline: v.optional(v.boolean(), false),
+  /** Suggests doing a deadline task this many days early. */
+  leadDays: v.optional(v.pipe(offsetSchema, v.minValue(1))),
   /** Starts a waiting or notice period: once its date has passed, it is due on the plan's first day. */
   isTimeCritical: v.optional(v.boolean(), false),
   /** The first date on which the task counts, relative to the same date as `dueRule`. */

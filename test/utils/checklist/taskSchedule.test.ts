@@ -40,6 +40,12 @@ test('a fallback date is a suggestion even on a deadline task', () => {
   expect(task).toMatchObject({ dueDate: '2027-04-26', deadlineDate: null });
 });
 
+test('lead days suggest a date before the deadline', () => {
+  const [task] = buildTasks([createTemplate('a', { keyOffset: 0, isDeadline: true, leadDays: 14 })]);
+
+  expect(task).toMatchObject({ dueDate: '2027-06-01', deadlineDate: '2027-06-15' });
+});
+
 test('an early entered date pulls the whole dependency chain earlier', () => {
   const templates = [
     createTemplate('a', { keyOffset: 10 }),
