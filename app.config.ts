@@ -1,24 +1,104 @@
+import 'tsx/cjs'; // Expo transpiles this file only. The hook loads the TypeScript modules below.
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { resolveRelayUrl } from './src/config/environment';
+import { darkColors, lightColors } from './src/theme/colors';
+
+const APPLICATION_ID = 'app.halloktown';
+
+const CAMERA_PURPOSE = 'Takes photos of your receipts and scans your partner’s Team Up code.';
+const PHOTOS_PURPOSE = 'Adds a photo you choose to a receipt. The photo stays on this phone.';
+const LOCATION_PURPOSE = 'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.';
+
+const { BUILD_TYPE, EXPO_PUBLIC_RELAY_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, NODE_ENV } = process.env;
+
+// eas.json sets BUILD_TYPE. A release build in Xcode or Gradle bundles through `expo export:embed`.
+const isRelease = BUILD_TYPE === 'release' || (NODE_ENV === 'production' && process.argv.includes('export:embed'));
+
+// Throws, and so stops the build, if a release has no HTTPS relay address.
+resolveRelayUrl({ configuredRelayUrl: EXPO_PUBLIC_RELAY_URL, isRelease });
+
+/** The reason codes that the linked libraries declare, and 1C8F.1 for the widget's app group. */
+const ACCESSED_API_REASONS = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['85F4.1', 'E174.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['3B52.1', 'C617.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['1C8F.1', 'CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Hallo K-Town',
   slug: 'hallo-k-town',
-  version: '1.0.0',
+  version,
   scheme: 'halloktown',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.halloktown' },
-  android: { package: 'app.halloktown' },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([apiType, reasons]) => ({
+        NSPrivacyAccessedAPIType: apiType,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: lightColors.hero,
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
   plugins: [
     './plugins/withoutPushEntitlement.js',
+    './plugins/withoutAndroidDataExtraction.js',
     'expo-router',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1B5E45' }],
     'expo-sqlite',
     'expo-font',
+    'expo-localization',
     '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: lightColors.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: darkColors.background },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.primary }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-image-picker', { cameraPermission: CAMERA_PURPOSE, photosPermission: PHOTOS_PURPOSE, microphonePermission: false }],
+    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
     './plugins/withWidgets.js',
   ],
+  extra: {
+    hasGoogleMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  },
 };
 
 export default config;
