@@ -8,12 +8,15 @@ const APPLICATION_ID = 'app.halloktown';
 
 const CAMERA_PURPOSE = 'Takes photos of your receipts and scans your partner’s Team Up code.';
 const PHOTOS_PURPOSE = 'Adds a photo you choose to a receipt. The photo stays on this phone.';
-const LOCATION_PURPOSE = 'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.';
+const LOCATION_PURPOSE =
+  'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.';
 
-const { BUILD_TYPE, EXPO_PUBLIC_RELAY_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, NODE_ENV } = process.env;
+const { BUILD_TYPE, EXPO_PUBLIC_RELAY_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, NODE_ENV } =
+  process.env;
 
 // eas.json sets BUILD_TYPE. A release build in Xcode or Gradle bundles through `expo export:embed`.
-const isRelease = BUILD_TYPE === 'release' || (NODE_ENV === 'production' && process.argv.includes('export:embed'));
+const isRelease =
+  BUILD_TYPE === 'release' || (NODE_ENV === 'production' && process.argv.includes('export:embed'));
 
 // Throws, and so stops the build, if a release has no HTTPS relay address.
 resolveRelayUrl({ configuredRelayUrl: EXPO_PUBLIC_RELAY_URL, isRelease });
@@ -82,8 +85,14 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.primary }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-image-picker', { cameraPermission: CAMERA_PURPOSE, photosPermission: PHOTOS_PURPOSE, microphonePermission: false }],
-    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { cameraPermission: CAMERA_PURPOSE, photosPermission: PHOTOS_PURPOSE, microphonePermission: false },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
     [
       'expo-location',
       {
@@ -93,7 +102,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
     './plugins/withWidgets.js',
   ],
   extra: {

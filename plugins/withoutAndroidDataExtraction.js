@@ -7,7 +7,9 @@ const RESOURCE_NAME = 'data_extraction_rules';
 // `file` holds the database and the photos; `sharedpref` holds the pairing key and the text of reminders.
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-const EXCLUSIONS_XML = STORAGE_DOMAINS.map((domain) => `    <exclude domain="${domain}" path="." />`).join('\n');
+const EXCLUSIONS_XML = STORAGE_DOMAINS.map((domain) => `    <exclude domain="${domain}" path="." />`).join(
+  '\n',
+);
 
 const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>

@@ -20,6 +20,8 @@ function getDirectoryPrefix(directoryPath: FilePath): string {
 }
 
 export function createFakeFileStore(files: FileMap = new Map()): FakeFileStore {
+  const writeTimestampsMs = new Map<FilePath, number>();
+
   function getBytes(path: FilePath): Uint8Array {
     const bytes = files.get(path);
     if (!bytes) throw new Error(`FakeFileStore: no file at path=${path}`);
@@ -46,6 +48,7 @@ export function createFakeFileStore(files: FileMap = new Map()): FakeFileStore {
     writeFile(path, content) {
       assertDiskSpace(path);
       files.set(path, typeof content === 'string' ? strToU8(content) : content);
+      writeTimestampsMs.set(path, Date.now());
     },
     openReader(path) {
       const bytes = getBytes(path);
@@ -73,6 +76,12 @@ export function createFakeFileStore(files: FileMap = new Map()): FakeFileStore {
         .map((path) => path.slice(getDirectoryPrefix(directoryPath).length))
         .filter((relativePath) => !relativePath.includes('/')),
     clearDirectory: (directoryPath) => listPaths(directoryPath).forEach((path) => files.delete(path)),
+    deleteExpiredFiles(directoryPath, maxAgeMs) {
+      for (const path of listPaths(directoryPath)) {
+        if (Date.now() - (writeTimestampsMs.get(path) ?? 0) > maxAgeMs) files.delete(path);
+      }
+    },
+    clearCache: () => fileStore.clearDirectory('cache/'),
   };
   return fileStore;
 }

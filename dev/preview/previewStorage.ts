@@ -2,23 +2,22 @@ import { Asset } from 'expo-asset';
 import { strFromU8, strToU8 } from 'fflate';
 import initSqlJs from 'sql.js';
 import sqlWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
-import type { Database } from '../../src/services/device/database';
 import type { FilePath } from '../../src/services/device/fileStore';
 import { createFakeFileStore, type FakeFileStore, type FileMap } from '../fakes/fakeFileStore';
-import { createSqlJsDatabase } from '../fakes/sqlJsDatabase';
+import { createSqlJsDatabase, type SqlJsDatabase } from '../fakes/sqlJsDatabase';
 
 const DATABASE_STORAGE_KEY = 'database';
 const FILES_STORAGE_KEY = 'files';
 
 /** Opens sql.js from localStorage and writes it back when the page unloads. */
-export async function openPreviewDatabase(): Promise<Database> {
+export async function openPreviewDatabase(): Promise<SqlJsDatabase> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqlWasmAsset).uri });
   const storedText = localStorage.getItem(DATABASE_STORAGE_KEY);
-  const connection = new sqlJs.Database(storedText ? strToU8(storedText, true) : undefined);
+  const database = createSqlJsDatabase(sqlJs, storedText ? strToU8(storedText, true) : undefined);
   addEventListener('pagehide', () =>
-    localStorage.setItem(DATABASE_STORAGE_KEY, strFromU8(connection.export(), true)),
+    localStorage.setItem(DATABASE_STORAGE_KEY, strFromU8(database.file.readContent(), true)),
   );
-  return createSqlJsDatabase(connection);
+  return database;
 }
 
 /** Loads the documents directory from localStorage and writes it back when the page unloads. */

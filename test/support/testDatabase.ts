@@ -8,8 +8,7 @@ import { migrateDatabase } from '../../src/services/database/migrateDatabase';
 export const DEFAULT_TEST_TIME = '2027-01-09T10:00+01:00';
 
 export async function openEmptyDatabase() {
-  const sqlJs = await initSqlJs();
-  return createSqlJsDatabase(new sqlJs.Database());
+  return createSqlJsDatabase(await initSqlJs());
 }
 
 export async function openMigratedDatabase() {

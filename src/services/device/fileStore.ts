@@ -27,4 +27,8 @@ export type FileStore = {
   listFileNames(directoryPath: FilePath): string[];
   /** Deletes everything below the directory; does nothing if it is absent. */
   clearDirectory(directoryPath: FilePath): void;
+  /** Deletes the files directly in the directory that were last written more than `maxAgeMs` ago. */
+  deleteExpiredFiles(directoryPath: FilePath, maxAgeMs: number): void;
+  /** Deletes everything in the cache, other libraries' files included, except what the system protects. */
+  clearCache(): void;
 };

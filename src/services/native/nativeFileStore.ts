@@ -56,4 +56,18 @@ export const nativeFileStore: FileStore = {
       .filter((child) => child instanceof File)
       .map((file) => file.name),
   clearDirectory: (directoryPath) => listDirectory(directoryPath).forEach((child) => child.delete()),
+  deleteExpiredFiles(directoryPath, maxAgeMs) {
+    for (const child of listDirectory(directoryPath)) {
+      if (child instanceof File && Date.now() - (child.lastModified ?? 0) > maxAgeMs) child.delete();
+    }
+  },
+  clearCache() {
+    for (const child of Paths.cache.list()) {
+      try {
+        child.delete();
+      } catch {
+        // The system keeps entries of its own in the cache directory, and can refuse their deletion.
+      }
+    }
+  },
 };
