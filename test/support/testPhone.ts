@@ -1,5 +1,6 @@
 import { createFakeAppLifecycle } from '../../dev/fakes/fakeAppLifecycle';
 import { createFakeSecretStore } from '../../dev/fakes/fakeSecretStore';
+import { saveTaskState } from '../../src/services/checklist/checklistRepository';
 import { findEntry, writeEntry } from '../../src/services/checklist/entryRepository';
 import { hostHandshake, joinHandshake } from '../../src/services/pairing/handshake';
 import { nicknamePreference } from '../../src/services/pairing/nicknamePreference';
@@ -34,6 +35,10 @@ export async function createTestPhone(nickname, relayClient, now = undefined) {
     terminateApp: () => stopSync?.(),
     writeValue(key, value) {
       writeEntry(phone, key, value);
+      phone.syncController?.scheduleSend();
+    },
+    completeTask(taskId) {
+      saveTaskState(phone, { task: { id: taskId, assignee: 'any' }, state: 'done' });
       phone.syncController?.scheduleSend();
     },
     readValue(key) {

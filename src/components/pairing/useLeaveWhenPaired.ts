@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
-import { useChecklistQuery } from '../../services/checklist/checklistQueries';
 import { usePartnerQuery } from '../../services/pairing/pairingQueries';
 import { useShowToast } from '../ui/ToastProvider';
 
@@ -8,15 +8,16 @@ import { useShowToast } from '../ui/ToastProvider';
 export function useLeaveWhenPaired(): void {
   const showToast = useShowToast();
   const partnerName = usePartnerQuery()?.name;
-  const hasChecklist = useChecklistQuery() !== null;
-  const [hadChecklist] = useState(hasChecklist);
+  // The checklist query can update a render before the root stack offers Home, so this asks the stack.
+  const isOnboarding = useNavigationState(({ routeNames }) => routeNames.includes('welcome'));
+  const [wasOnboarding] = useState(isOnboarding);
 
   useFocusEffect(
     useCallback(() => {
-      if (partnerName === undefined || !hasChecklist) return;
+      if (partnerName === undefined || isOnboarding) return;
       showToast({ message: `You’re teamed up with ${partnerName}.` });
-      if (hadChecklist) router.dismissTo('/team-up');
-      else router.replace('/');
-    }, [partnerName, hasChecklist, hadChecklist, showToast]),
+      if (wasOnboarding) router.replace('/');
+      else router.dismissTo('/team-up');
+    }, [partnerName, isOnboarding, wasOnboarding, showToast]),
   );
 }

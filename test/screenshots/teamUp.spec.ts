@@ -1,0 +1,111 @@
+import { test } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import { clickButton, openPreview } from '../support/previewPage';
+import { startRelay } from '../support/startRelay';
+import {
+  HOST_IDENTITY,
+  JOINER_IDENTITY,
+  readShownCode,
+  submitCode,
+  submitIdentity,
+} from '../support/teamUpPage';
+
+const PAIRED_SAMPLES = ['seedIncomingFamily', 'seedPartner'];
+
+let relay;
+
+test.beforeAll(async () => {
+  relay = await startRelay();
+});
+test.afterAll(() => relay.stopRelay());
+
+function openWithRelay(page, route, samples = []) {
+  return openPreview(page, `${route}?relay=${relay.url}`, { samples });
+}
+
+async function captureState(page, stateName, expectedText) {
+  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, `team-up-${stateName}`, { isFullLength: true });
+}
+
+test('team up: pairing', async ({ page: hostPage, browser }) => {
+  const joinerContext = await browser.newContext();
+  const joinerPage = await joinerContext.newPage();
+  await openWithRelay(hostPage, '/team-up', ['seedIncomingFamily']);
+  await captureState(hostPage, '1-introduction', 'Split the move');
+  await clickButton(hostPage, 'Invite my partner');
+  await clickButton(hostPage, 'Show my code');
+  await captureState(hostPage, '2-identity-errors', 'Enter a first name');
+  await submitIdentity(hostPage, HOST_IDENTITY);
+  await captureState(hostPage, '3-code', 'No camera?');
+
+  await openWithRelay(joinerPage, '/join');
+  await captureState(joinerPage, '2-identity', 'Who’s on this phone?');
+  await submitIdentity(joinerPage, JOINER_IDENTITY);
+  await captureState(joinerPage, '4-scan', 'Scan your partner’s code');
+  await clickButton(joinerPage, 'Type the code instead');
+  await submitCode(joinerPage, await readShownCode(hostPage));
+  await captureState(joinerPage, '5-compare', 'Yes, it matches');
+  await clickButton(joinerPage, 'Yes, it matches');
+  await captureState(joinerPage, '6-awaiting-partner', 'Almost there');
+  await clickButton(hostPage, 'Yes, it matches');
+  await captureState(hostPage, '7-paired', 'Up to date');
+  await joinerContext.close();
+});
+
+test('team up: failures while joining', async ({ page }) => {
+  await openWithRelay(page, '/join');
+  await submitIdentity(page, JOINER_IDENTITY);
+  await page.waitForFunction(() => globalThis.fakes.qrScanner.mountedView);
+  await page.evaluate(() => globalThis.fakes.qrScanner.mountedView.onScan('WIFI:S:Lodging;;'));
+  await captureState(page, 'join-other-qr-code', 'not a Team Up code');
+  await page.evaluate(() => globalThis.fakes.qrScanner.mountedView.onCameraError());
+  await captureState(page, 'join-camera-failed', 'The camera didn’t start');
+  await page.evaluate(() => (globalThis.fakes.qrScanner.isPermissionGranted = false));
+  await clickButton(page, 'Scan the code instead');
+  await page.getByText('Camera access is off').waitFor();
+  await submitCode(page, 'K7TM 4QXD');
+  await captureState(page, 'join-camera-denied-unknown-code', 'That code isn’t valid');
+
+  const pendingRoutes = [];
+  await page.route(`${relay.url}/pairs/**`, (route) => pendingRoutes.push(route));
+  await clickButton(page, 'Connect');
+  await captureState(page, 'join-connecting', 'Finding your partner’s phone');
+  await pendingRoutes[0].abort();
+  await captureState(page, 'join-offline', 'Can’t connect');
+});
+
+test('team up: paired', async ({ page }) => {
+  await openWithRelay(page, '/checklist', PAIRED_SAMPLES);
+  await captureScreen(page, 'team-up-checklist-label');
+  await clickButton(page, 'Team Up: Up to date');
+  await clickButton(page, 'You appear as Alex');
+  await captureScreen(page, 'team-up-identity-form');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Unpair');
+  await captureScreen(page, 'team-up-unpair-dialog');
+});
+
+for (const [stateName, sample, expectedText] of [
+  ['waiting', 'seedUndeliveredNote', 'Waiting for Sam’s phone'],
+  ['partner-inactive', 'seedInactivePartner', 'No updates from Sam since May 3'],
+  ['update-required', 'seedNewerPartnerApp', 'Update the app to keep syncing'],
+  ['partner-unpaired', 'seedPartnerUnpaired', 'Sam ended Team Up'],
+  ['secret-missing', 'seedMissingSecret', 'Team up again on this phone'],
+]) {
+  test(`team up: ${stateName}`, async ({ page }) => {
+    await openWithRelay(page, '/team-up', [...PAIRED_SAMPLES, sample]);
+    await captureState(page, `status-${stateName}`, expectedText);
+  });
+}
+
+for (const [stateName, status, expectedText] of [
+  ['offline', 503, 'Can’t connect'],
+  ['paused', 403, 'Sync paused'],
+]) {
+  test(`team up: ${stateName}`, async ({ page }) => {
+    await page.route(`${relay.url}/pairs/**`, (route) => route.fulfill({ status }));
+    await openWithRelay(page, '/team-up', PAIRED_SAMPLES);
+    await captureState(page, `status-${stateName}`, expectedText);
+  });
+}
