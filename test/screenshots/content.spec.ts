@@ -4,7 +4,6 @@ import { clickButton, openPreview } from '../support/previewPage';
 
 const STATES = {
   'up-to-date': ['You’re up to date.', () => {}],
-  checking: ['Checking…', () => void (globalThis.fakes.contentClient.response = new Promise(() => {}))],
   updated: [
     'Updated.',
     () => globalThis.fakes.contentClient.publishBundle({ publishedAt: '2027-05-21T09:00:00Z' }),
@@ -15,6 +14,8 @@ const STATES = {
   ],
   failed: ['didn’t work', () => void (globalThis.fakes.contentClient.response = { status: 'failed' })],
   incompatible: ['app update', () => globalThis.fakes.contentClient.publishBundle({ podcasts: [] })],
+  // Last, because this request never finishes.
+  checking: ['Checking…', () => void (globalThis.fakes.contentClient.response = new Promise(() => {}))],
 };
 
 test('content settings: each result of a check', async ({ page }) => {
