@@ -1,0 +1,199 @@
+import { screen } from 'expo-router/testing-library';
+import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
+import { PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
+import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
+import {
+  createTestDependencies,
+  enterText,
+  pickValue,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+let dependencies;
+
+async function openLog(...seeds) {
+  dependencies = await createTestDependencies({ household: {}, now: '2027-06-20T12:30+02:00' });
+  for (const seed of seeds) seedReceipt(dependencies, seed);
+  await renderApp(dependencies, '/money?section=receipts');
+}
+
+async function startReceipt(amount) {
+  await openLog();
+  await pressButton('Add a receipt');
+  await enterText('Amount', amount);
+}
+
+function listPhotoFiles() {
+  return dependencies.fileStore
+    .listFileNames(PHOTO_DIRECTORY)
+    .map((fileName) => `receipt-photos/${fileName}`);
+}
+
+describe('entries', () => {
+  test('needs only the amount for today’s lunch', async () => {
+    await startReceipt('18,80');
+    await pressButton('Save');
+
+    expect(listReceipts(dependencies.database)).toMatchObject([
+      { amountCents: 1880, currency: 'EUR', kind: 'lunch', date: '2027-06-20' },
+    ]);
+  });
+
+  test('shows a day’s total per currency', async () => {
+    await openLog(
+      { amountCents: 16_900 },
+      { amountCents: 1880, currency: 'EUR' },
+      { amountCents: 4250, currency: 'EUR' },
+    );
+
+    expect(screen.getByText('$169.00 + €61.30')).toBeOnTheScreen();
+  });
+
+  test('splits a hotel bill over its nights', async () => {
+    await startReceipt('100');
+    await pressControl('radio', 'Lodging');
+    await pickValue('First night', '2027-06-17');
+    await enterText('Nights on this bill', '3');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /1 of 3 nights/ })).toHaveTextContent(/€33\.34/);
+  });
+
+  test('keeps today in view by collapsing the nights ahead', async () => {
+    await openLog({ kind: 'lodging', date: '2027-06-20', nightCount: 10 });
+
+    expect(screen.getByRole('button', { name: 'Show 9 days ahead' })).toBeOnTheScreen();
+  });
+
+  test('names the limit in the open form when an edit moves an entry to a full day', async () => {
+    await openLog(...Array(10).fill({ date: '2027-06-15' }), { kind: 'laundry', date: '2027-06-16' });
+
+    await pressButton(/Laundry/);
+    await pickValue('Date', '2027-06-15');
+    await pressButton('Save');
+
+    expect(screen.getByText(/Tue, Jun 15 already has 10 entries/)).toBeOnTheScreen();
+  });
+
+  test('renders only a window of a long log', async () => {
+    await openLog(...Array(10).fill({ kind: 'lodging', date: '2027-01-01', nightCount: 90 }));
+
+    expect(screen.getAllByText('Lodging').length).toBeLessThan(300);
+  });
+});
+
+describe('photos', () => {
+  test('opens a photo full screen', async () => {
+    await startReceipt('5');
+    await pressButton('Take photo');
+    await pressButton('View photo 1');
+
+    expect(screen.getByLabelText('Photo of the receipt')).toBeOnTheScreen();
+  });
+
+  test('saves the entry when the camera is denied', async () => {
+    await startReceipt('5');
+    dependencies.photoPicker.isCameraDenied = true;
+    await pressButton('Take photo');
+    await pressButton('Save');
+
+    expect(listReceipts(dependencies.database)).toMatchObject([{ amountCents: 500, photoPaths: [] }]);
+  });
+
+  test('leads to the system settings when the camera is denied', async () => {
+    await startReceipt('5');
+    dependencies.photoPicker.isCameraDenied = true;
+    await pressButton('Take photo');
+    await pressButton(/Open Settings/);
+
+    expect(dependencies.linkOpener.settingsOpenCount).toBe(1);
+  });
+
+  test('does not save without a photo that is still being processed', async () => {
+    await startReceipt('5');
+    dependencies.photoPicker.pickPhoto = () => new Promise(() => {});
+    await pressButton('Take photo');
+    await pressButton('Save');
+
+    expect(listReceipts(dependencies.database)).toEqual([]);
+  });
+
+  test('offers no sixth photo', async () => {
+    await openLog({ photoCount: 5 });
+    await pressButton(/Dinner/);
+
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  });
+
+  test('leaves no file behind a discarded form', async () => {
+    await startReceipt('5');
+    await pressButton('Take photo');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(listPhotoFiles()).toEqual([]);
+  });
+
+  test('leaves only the new file after a photo is replaced', async () => {
+    await openLog({ photoCount: 1 });
+    await pressButton(/Dinner/);
+    await pressButton('View photo 1');
+    await pressButton('Remove photo');
+    await pressButton('Choose photo');
+    await pressButton('Save');
+
+    expect(listPhotoFiles()).toEqual([listPhotoPaths(dependencies.database)[0]]);
+  });
+
+  test('keeps a removed photo when the form is discarded', async () => {
+    await openLog({ photoCount: 1 });
+    await pressButton(/Dinner/);
+    await pressButton('View photo 1');
+    await pressButton('Remove photo');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(listPhotoFiles()).toHaveLength(1);
+  });
+
+  test('brings the photo back on Undo', async () => {
+    await openLog({ photoCount: 1 });
+    await pressButton(/Dinner/);
+    await pressButton('Delete receipt');
+    await pressButton('Undo');
+    await pressButton(/Dinner/);
+
+    expect(screen.getByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
+  });
+
+  test('flags a photo whose file is gone', async () => {
+    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+
+    expect(screen.getByText('Photo missing')).toBeOnTheScreen();
+  });
+});
+
+describe('export', () => {
+  test('says how many photos it had to leave out', async () => {
+    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+    await pressButton('Export receipts');
+
+    expect(
+      screen.getByText('1 photo is no longer on this phone. Everything else was exported.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shares one ZIP when retried after a full disk', async () => {
+    await openLog({ photoCount: 1 });
+    dependencies.fileStore.isDiskFull = true;
+    await pressButton('Export receipts');
+    dependencies.fileStore.isDiskFull = false;
+    await pressButton(/Try again/);
+
+    expect(dependencies.shareSheet.sharedFiles.map(({ path }) => path)).toEqual([
+      'cache/exports/Receipts.zip',
+    ]);
+  });
+});
