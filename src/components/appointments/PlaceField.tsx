@@ -4,7 +4,9 @@ import { Keyboard } from 'react-native';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import type { Appointment } from '../../utils/appointments/appointment';
+import { formatPlace } from '../../utils/appointments/appointmentDraft';
 import type { Place } from '../../utils/content/placeSchema';
+import type { SearchFields } from '../../utils/search/textIndex';
 import { RowGroup } from '../ui/Card';
 import { TextField } from '../ui/form/TextField';
 import { ListRow } from '../ui/ListRow';
@@ -13,7 +15,9 @@ const SUGGESTION_COUNT = 4;
 
 type PlaceValue = Pick<Appointment, 'place' | 'placeId'>;
 
-const getPlaceFields = (place: Place): { title: string } => ({ title: place.name });
+function getPlaceFields({ name, keywords, area }: Place): SearchFields {
+  return { title: name, keywords: keywords.join(' '), summary: area };
+}
 
 function PlaceSuggestions({
   query,
@@ -30,7 +34,7 @@ function PlaceSuggestions({
         <ListRow
           key={place.id}
           icon={MapPin}
-          title={place.name}
+          title={place.name} subtitle={place.area}
           trailing={null}
           onPress={() => onSelect(place)}
         />
@@ -50,10 +54,10 @@ export function PlaceField({ value, errorMessage, onChange }: PlaceFieldProps): 
     onChange({ place, placeId: null });
   }
 
-  function selectPlace({ id, name }: Place): void {
+  function selectPlace(place: Place): void {
     Keyboard.dismiss();
     setIsSearching(false);
-    onChange({ place: name, placeId: id });
+    onChange({ place: formatPlace(place), placeId: place.id });
   }
 
   return (

@@ -31,13 +31,13 @@ export function SaveEventButton(occurrence: EventOccurrence): ReactNode {
   }
 
   if (!savedAppointment) {
-    return <Button label="Save to Dates" icon={CalendarPlus} variant="secondary" onPress={saveEvent} />;
+    return <Button label="Save to Dates" icon={CalendarPlus} onPress={saveEvent} />;
   }
   return (
     <Button
       label="Saved to Dates"
       icon={CalendarCheck}
-      variant="text"
+      variant="secondary"
       onPress={() => router.navigate(getAppointmentRoute(savedAppointment.id))}
     />
   );

@@ -35,8 +35,8 @@ export function ReminderStep(): ReactNode {
   }
 
   function declineReminders(): void {
-    // Without the permission, deadline reminders wait for it. Android 12 and older grant it without a prompt.
-    saveNotifyDeadlinesMutation.mutate(permission !== 'granted', {
+    // Deadline reminders stay enabled only behind a prompt that is still to come; Android 12 and older show none.
+    saveNotifyDeadlinesMutation.mutate(permission === 'requestable', {
       onSuccess: () => finishOnboarding(false),
     });
   }

@@ -19,13 +19,18 @@ export type AppointmentDraft = Omit<Appointment, 'id' | 'date' | 'timeZone'> & {
 
 type DraftErrors = Partial<Record<keyof AppointmentDraft, string>>;
 
-export function createDraft(title: string, place?: Pick<Place, 'id' | 'name'>): AppointmentDraft {
+/** Includes the area, so that a reminder or a calendar entry says where to go. */
+export function formatPlace({ name, area }: Pick<Place, 'name' | 'area'>): string {
+  return name.includes(area) ? name : `${name}, ${area}`;
+}
+
+export function createDraft(title: string, place?: Place): AppointmentDraft {
   return {
     title,
     date: null,
     time: null,
     timeZone: null,
-    place: place?.name ?? '',
+    place: place ? formatPlace(place) : '',
     placeId: place?.id ?? null,
     reminderMinutes: DEFAULT_REMINDER_MINUTES,
     eventId: null,
