@@ -40,7 +40,7 @@ const landscapeLayers: ShapeLayer[] = [
 /** Plain data, because the iOS layout receives it through its props. */
 export const widgetTheme = {
   colors: { light: selectColors(lightColors), dark: selectColors(darkColors) },
-  fontSizes: { number: 46, word: 26, heading: 17, body: 14, secondary: 12 },
+  fontSizes: { number: 46, word: 24, heading: 17, body: 14, secondary: 12 },
   spacing,
   checkboxSize: 18,
   rowHeight: MIN_TOUCH_SIZE,
@@ -51,7 +51,7 @@ export const widgetTheme = {
     height: landscape.height,
     scale: 0.56,
     skyColors: landscape.skyColors,
-    layers: landscapeLayers,
+    layers: landscapeLayers.map((layer) => ({ ...layer, frames: layer.frames.map(([x, y, width, height]) => ({ x, y, width, height })) })),
   },
 };
 

@@ -57,6 +57,11 @@ export function AppointmentFormScreen({
         autoFocus={!appointment && !title}
         {...form.getControlProps('title')}
       />
+      <PlaceField
+        value={form.values}
+        errorMessage={form.getControlProps('place').errorMessage}
+        onChange={form.updateValues}
+      />
       <PickerField mode="date" label="Date" {...form.getControlProps('date')} />
       {appointmentTime && <ClosedDayWarnings date={appointmentTime.date} />}
       <PickerField
@@ -71,11 +76,6 @@ export function AppointmentFormScreen({
           onChange={(timeZone) => form.updateValues({ timeZone })}
         />
       )}
-      <PlaceField
-        value={form.values}
-        errorMessage={form.getControlProps('place').errorMessage}
-        onChange={form.updateValues}
-      />
       <ReminderField appointmentTime={appointmentTime} {...form.getControlProps('reminderMinutes')} />
     </FormSheet>
   );

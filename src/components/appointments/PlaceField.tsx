@@ -6,7 +6,7 @@ import { useTextSearch } from '../../services/search/useTextSearch';
 import type { Appointment } from '../../utils/appointments/appointment';
 import { formatPlace } from '../../utils/appointments/appointmentDraft';
 import type { Place } from '../../utils/content/placeSchema';
-import type { SearchFields } from '../../utils/search/textIndex';
+import { getPlaceSearchFields } from '../../utils/places/placeSearchFields';
 import { RowGroup } from '../ui/Card';
 import { TextField } from '../ui/form/TextField';
 import { ListRow } from '../ui/ListRow';
@@ -14,10 +14,6 @@ import { ListRow } from '../ui/ListRow';
 const SUGGESTION_COUNT = 4;
 
 type PlaceValue = Pick<Appointment, 'place' | 'placeId'>;
-
-function getPlaceFields({ name, keywords, area }: Place): SearchFields {
-  return { title: name, keywords: keywords.join(' '), summary: area };
-}
 
 function PlaceSuggestions({
   query,
@@ -27,7 +23,7 @@ function PlaceSuggestions({
   onSelect: (place: Place) => void;
 }): ReactNode {
   const { places } = useContentQuery();
-  const { results } = useTextSearch({ items: places, getFields: getPlaceFields, query });
+  const { results } = useTextSearch({ items: places, getFields: getPlaceSearchFields, query });
   return (
     <RowGroup>
       {results.slice(0, SUGGESTION_COUNT).map((place) => (
@@ -64,8 +60,8 @@ export function PlaceField({ value, errorMessage, onChange }: PlaceFieldProps): 
     <>
       <TextField
         label="Place"
-        placeholder="Search the directory or type any place"
-        hint={value.placeId === null ? undefined : 'From the directory.'}
+        placeholder="Office or address"
+        hint={value.placeId === null ? 'Optional. Type to search the directory.' : 'From the directory.'}
         autoCorrect={false}
         value={value.place}
         errorMessage={errorMessage}

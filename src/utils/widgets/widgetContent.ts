@@ -15,6 +15,8 @@ type WidgetHeadline = { figure: string; caption: string };
 export type WidgetContent = WidgetHeadline & {
   /** The small widget's last line, which stands in for `tasks` and `message`. */
   summary: string;
+  /** Present if `summary` names a task; the small widget then opens it instead of `url`. */
+  summaryUrl?: string;
   tasks: WidgetTask[];
   /** Present if `tasks` is empty. */
   message?: WidgetMessage;
@@ -72,14 +74,21 @@ function getTaskHeadline(dueCount: number): WidgetHeadline {
   return { figure: String(dueCount), caption: dueCount === 1 ? 'task due' : 'tasks due' };
 }
 
-/** Shows a suggested date within the coming week as its weekday. */
+/** Shortens the checklist's status: a day count for a future deadline, a weekday within the coming week. */
 function describeStatus(task: Task, date: IsoDate, planStartDate: IsoDate): DueStatus {
   const status = describeDueStatus(task, date, planStartDate);
   if (status === null || task.dueDate === null) return { text: 'No date', urgency: 'normal' };
+  if (status.urgency === 'urgent' && task.deadlineDate !== null && task.deadlineDate > date) {
+    return { ...status, text: `Deadline in ${formatCount(countDaysBetween(date, task.deadlineDate), 'day')}` };
+  }
   const isInComingWeek = task.dueDate > date && countDaysBetween(date, task.dueDate) < DAYS_PER_WEEK;
   return status.urgency === 'normal' && isInComingWeek
     ? { ...status, text: formatWeekday(task.dueDate) }
     : status;
+}
+
+function getTaskUrl(task: Task): string {
+  return `${DEEP_LINK_PREFIX}/tasks/${encodeURIComponent(task.id)}`;
 }
 
 export function buildWidgetContent({ household, tasks }: WidgetChecklist, date: IsoDate): WidgetContent {
@@ -93,11 +102,11 @@ export function buildWidgetContent({ household, tasks }: WidgetChecklist, date: 
   const isDueCountInSummary = countdownHeadline !== null && dueTasks.length > 0;
   return {
     ...(countdownHeadline ?? getTaskHeadline(dueTasks.length)),
-    summary: isDueCountInSummary ? `${formatCount(dueTasks.length, 'task')} due` : `Next: ${firstTask.title}`,
+    ...(isDueCountInSummary ? { summary: `${formatCount(dueTasks.length, 'task')} due` } : { summary: `Next: ${firstTask.title}`, summaryUrl: getTaskUrl(firstTask) }),
     tasks: nextTasks.slice(0, WIDGET_TASK_COUNT).map((task) => ({
       title: task.title,
       status: describeStatus(task, date, household.planStartDate),
-      url: `${DEEP_LINK_PREFIX}/tasks/${encodeURIComponent(task.id)}`,
+      url: getTaskUrl(task),
     })),
     url: CHECKLIST_URL,
   };

@@ -3,9 +3,9 @@ import { seedDeniedNotifications, seedGrantedNotifications } from '../../../dev/
 import { saveAppointment } from '../../../src/services/appointments/appointmentRepository';
 import { saveInputDate } from '../../../src/services/checklist/checklistRepository';
 import { BERLIN, createAppointment, listWallClockTimes } from '../../support/dateFixtures';
-import { advanceTime, createTestDependencies, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { advanceTime, createTestDependencies, pickValue, pressButton, pressControl, renderApp } from '../../support/renderApp';
 
-const DEADLINE_ROUTE = '/tasks/renew-vehicle-registration';
+const DEADLINE_ROUTE = '/tasks/renew-pet-rabies-shot';
 const BANNER_TITLE = 'Notifications are off.';
 
 let dependencies;
@@ -15,7 +15,7 @@ const waitForPublication = () => advanceTime(1000);
 /** A settled household with one appointment and a deadline on 1 March. */
 async function seedPhone(seedPermission = seedGrantedNotifications) {
   dependencies = await createTestDependencies({ household: { phase: 'settled' } });
-  saveInputDate(dependencies, { inputField: 'registration-expiry', date: '2027-03-01' });
+  saveInputDate(dependencies, { inputField: 'rabies-shot-expiry', date: '2027-03-01' });
   saveAppointment(dependencies.database, createAppointment());
   seedPermission(dependencies);
 }
@@ -180,7 +180,7 @@ describe('onboarding', () => {
     await pressButton('Continue');
     await pickValue('Arrival date', '2027-02-14');
     await pressButton('Continue');
-    await pressButton('Continue');
+    await pressButton('Skip for now');
     await pressButton(buttonLabel);
     await waitForPublication();
   }

@@ -1,6 +1,6 @@
 import { buildWidgetContent, NOT_SET_UP_CONTENT } from '../../../src/utils/widgets/widgetContent';
 import { createTemplate } from '../../support/checklistFixtures';
-import { createChecklist } from '../../support/dateFixtures';
+import { ALLOWANCE_TEMPLATE, createChecklist } from '../../support/dateFixtures';
 import { listWidgetNodes, listWidgetTexts, listWidgetUrls, renderAndroidWidget, renderIosWidget, WIDGET_PLATFORMS } from '../../support/renderWidgets';
 
 const TEMPLATES = [createTemplate('sign-lease', { title: 'Sign the lease', moveInOffset: 0 })];
@@ -35,6 +35,16 @@ describe.each(WIDGET_PLATFORMS)('the $platform layout', ({ renderWidget }) => {
       'halloktown:///checklist',
       'halloktown:///tasks/sign-lease',
     ]);
+  });
+
+  test('links the small size to the task that it names', () => {
+    const content = createContent({ move: { phase: 'settled' } });
+
+    expect(listWidgetUrls(renderWidget(content, 'small'))).toEqual(['halloktown:///tasks/sign-lease']);
+  });
+
+  test('counts the days to a deadline', () => {
+    expect(listWidgetTexts(renderWidget(createContent({}, [ALLOWANCE_TEMPLATE]), 'medium'))).toContain('Deadline in 90 days');
   });
 
   test('uses the dark surface color in dark mode', () => {

@@ -19,6 +19,9 @@ import type { WidgetContent, WidgetMessage, WidgetTask } from '../../../utils/wi
 type Size = { width: number; height: number };
 
 const MIN_MEDIUM_WIDTH = 250;
+const MIN_TWO_LINE_ROW_HEIGHT = 64;
+/** Below this height, the sun would lie behind the caption. */
+const MIN_LANDSCAPE_HEIGHT = 148;
 
 const { fontSizes, spacing, checkboxSize, heroWidth, rowHeight } = widgetTheme;
 
@@ -80,7 +83,7 @@ function Hero({ content, colors, hasSummary, ...size }: HeroProps): ReactElement
   const figureVariant = Number.isNaN(Number(content.figure)) ? 'word' : 'number';
   return (
     <OverlapWidget style={{ ...size, backgroundGradient: { from, to, orientation: 'TL_BR' } }}>
-      <SvgWidget svg={createLandscapeSvg(size)} style={size} />
+      {size.height >= MIN_LANDSCAPE_HEIGHT && <SvgWidget svg={createLandscapeSvg(size)} style={size} />}
       <FlexWidget
         style={{ ...size, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md }}
       >
@@ -95,12 +98,14 @@ function Hero({ content, colors, hasSummary, ...size }: HeroProps): ReactElement
   );
 }
 
-function TaskRow({ task, colors }: { task: WidgetTask; colors: WidgetColors }): ReactElement {
+type TaskRowProps = { task: WidgetTask; colors: WidgetColors; titleLineCount: number };
+
+function TaskRow({ task, colors, titleLineCount }: TaskRowProps): ReactElement {
   const { title, status, url } = task;
   return (
     <FlexWidget
       {...createLinkProps(url, `${title}, ${status.text}`)}
-      style={{ width: 'match_parent', height: rowHeight, flexDirection: 'row', paddingTop: spacing.xs }}
+      style={{ width: 'match_parent', flexDirection: 'row', paddingVertical: spacing.md / 2 }}
     >
       <FlexWidget
         style={{
@@ -113,7 +118,7 @@ function TaskRow({ task, colors }: { task: WidgetTask; colors: WidgetColors }): 
         }}
       />
       <FlexWidget style={{ width: 0, flex: 1 }}>
-        <WidgetText text={title} variant="body" color={colors.text} />
+        <WidgetText text={title} variant="body" color={colors.text} maxLines={titleLineCount} />
         <WidgetText text={status.text} variant="secondary" color={colors[status.urgency]} />
       </FlexWidget>
     </FlexWidget>
@@ -141,9 +146,11 @@ export function AndroidWidgetLayout({
   const colors = widgetTheme.colors[colorScheme];
   const isSmall = width < MIN_MEDIUM_WIDTH;
   const visibleTasks = content.tasks.slice(0, Math.floor(height / rowHeight));
+  const titleLineCount = height >= visibleTasks.length * MIN_TWO_LINE_ROW_HEIGHT ? 2 : 1;
+  const url = isSmall ? (content.summaryUrl ?? content.url) : content.url;
   return (
     <FlexWidget
-      {...createLinkProps(content.url, `${content.figure} ${content.caption}, ${content.summary}`)}
+      {...createLinkProps(url, `${content.figure} ${content.caption}, ${content.summary}`)}
       style={{
         width: 'match_parent',
         height: 'match_parent',
@@ -165,7 +172,7 @@ export function AndroidWidgetLayout({
         <FlexWidget style={{ width: 0, flex: 1, paddingHorizontal: spacing.md }}>
           {content.message && <Message message={content.message} colors={colors} />}
           {visibleTasks.map((task) => (
-            <TaskRow key={task.url} task={task} colors={colors} />
+            <TaskRow key={task.url} task={task} colors={colors} titleLineCount={titleLineCount} />
           ))}
         </FlexWidget>
       )}

@@ -30,7 +30,8 @@ type TextStyle = {
 
 /**
  * Babel compiles this function to a string that the widget extension evaluates. It can reference only its
- * parameters and the @expo/ui exports, so its helpers are nested and the theme is a prop.
+ * parameters and the @expo/ui exports, so its helpers are nested and the theme is a prop. Spread syntax and
+ * array destructuring are excluded too: they compile to Babel helpers that the extension lacks.
  */
 export function IosWidgetLayout(
   { content, theme }: IosWidgetProps,
@@ -49,6 +50,7 @@ export function IosWidgetLayout(
   const { figure, caption, summary, tasks, message } = content;
   const colors = theme.colors[environment.colorScheme === 'dark' ? 'dark' : 'light'];
   const isSmall = environment.widgetFamily === 'systemSmall';
+  const titleLineCount = tasks.length > 2 ? 1 : 2;
   // A tinted Home Screen draws every shape in the text color, which would hide the text.
   const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
 
@@ -70,7 +72,7 @@ export function IosWidgetLayout(
   /** Positions each shape relative to the bottom right corner. */
   function renderLayer({ shape, fill, frames }: (typeof landscape.layers)[number]): ReactElement[] {
     const { scale } = landscape;
-    return frames.map(([x, y, width, height]) => {
+    return frames.map(({ x, y, width, height }) => {
       const key = `${fill}/${x}/${y}`;
       const modifiers = [
         foregroundStyle(fill),
@@ -79,14 +81,14 @@ export function IosWidgetLayout(
       ];
       if (shape === 'ellipse') return <Ellipse key={key} modifiers={modifiers} />;
       if (shape === 'rectangle') return <Rectangle key={key} modifiers={modifiers} />;
-      return <Image key={key} systemName="arrowtriangle.up.fill" modifiers={[resizable(), ...modifiers]} />;
+      return <Image key={key} systemName="arrowtriangle.up.fill" modifiers={[resizable()].concat(modifiers)} />;
     });
   }
 
   function renderLandscape(): ReactElement {
     const skyStyle = foregroundStyle({
       type: 'linearGradient',
-      colors: [...landscape.skyColors],
+      colors: landscape.skyColors.slice(),
       startPoint: { x: 0, y: 0 },
       endPoint: { x: 1, y: 1 },
     });
@@ -128,7 +130,7 @@ export function IosWidgetLayout(
   function renderTask({ title, status, url }: WidgetTask): ReactElement {
     return (
       <Link key={url} destination={url}>
-        <HStack alignment="top" spacing={spacing.sm} modifiers={[frame({ minHeight: rowHeight })]}>
+        <HStack alignment="top" spacing={spacing.sm} modifiers={[padding({ vertical: spacing.xs }), frame({ minHeight: rowHeight })]}>
           <Image
             systemName="circle"
             size={checkboxSize}
@@ -136,7 +138,7 @@ export function IosWidgetLayout(
             modifiers={[accessibilityHidden()]}
           />
           <VStack alignment="leading" spacing={1}>
-            {renderText(title, { size: fontSizes.body, weight: 'medium', color: colors.text })}
+            {renderText(title, { size: fontSizes.body, weight: 'medium', color: colors.text, maxLines: titleLineCount })}
             {renderText(status.text, {
               size: fontSizes.secondary,
               weight: 'medium',
@@ -159,7 +161,7 @@ export function IosWidgetLayout(
 
   const rootModifiers = [
     containerBackground(isSmall ? landscape.skyColors[0] : colors.surface, 'widget'),
-    widgetURL(content.url),
+    widgetURL(isSmall ? (content.summaryUrl ?? content.url) : content.url),
   ];
   if (isSmall) return <ZStack modifiers={rootModifiers}>{renderHero()}</ZStack>;
   return (
