@@ -51,7 +51,10 @@ export const widgetTheme = {
     height: landscape.height,
     scale: 0.56,
     skyColors: landscape.skyColors,
-    layers: landscapeLayers.map((layer) => ({ ...layer, frames: layer.frames.map(([x, y, width, height]) => ({ x, y, width, height })) })),
+    layers: landscapeLayers.map((layer) => ({
+      ...layer,
+      frames: layer.frames.map(([x, y, width, height]) => ({ x, y, width, height })),
+    })),
   },
 };
 

@@ -31,7 +31,10 @@ test('dates: empty state and form', async ({ page }) => {
   await findControl(page, 'textbox', 'Title').fill('Lease review');
   await pickValue(page, 'Date', '2027-05-31');
   await findControl(page, 'textbox', 'Place').fill('housing');
-  await page.getByRole('button', { name: /Housing Office/ }).first().waitFor();
+  await page
+    .getByRole('button', { name: /Housing Office/ })
+    .first()
+    .waitFor();
   await captureScreen(page, 'dates-form-place', { isFullLength: true });
 });
 

@@ -25,8 +25,14 @@ export function createAppointment(fields = {}) {
 /** A household that plans on 1 January for an arrival on 14 February 2027. */
 export function createChecklist(templates = [], { move = {}, moveInDate = null, doneIds = [] } = {}) {
   const household = { phase: 'incoming', keyDate: '2027-02-14', planStartDate: '2027-01-01', ...move };
-  const tasks = buildTasks(templates, { move: household, values: { [entryKeys.getInputDateKey('move-in')]: moveInDate } });
-  return { household, tasks: tasks.map((task) => (doneIds.includes(task.id) ? { ...task, state: 'done' } : task)) };
+  const tasks = buildTasks(templates, {
+    move: household,
+    values: { [entryKeys.getInputDateKey('move-in')]: moveInDate },
+  });
+  return {
+    household,
+    tasks: tasks.map((task) => (doneIds.includes(task.id) ? { ...task, state: 'done' } : task)),
+  };
 }
 
 export function createSources(sources = {}) {

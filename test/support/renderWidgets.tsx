@@ -9,7 +9,9 @@ import { AndroidWidgetLayout } from '../../src/services/native/widgets/AndroidWi
 import { IosWidgetLayout } from '../../src/services/native/widgets/IosWidgetLayout';
 import { widgetTheme } from '../../src/theme/widgetTheme';
 
-const RUNTIME_PATH = path.resolve(`output/cache/ios-widget-runtime-${widgetsPackage.version}-${uiPackage.version}.js`);
+const RUNTIME_PATH = path.resolve(
+  `output/cache/ios-widget-runtime-${widgetsPackage.version}-${uiPackage.version}.js`,
+);
 const IOS_FAMILIES = { small: 'systemSmall', medium: 'systemMedium' };
 const ANDROID_SIZES = { small: { width: 160, height: 160 }, medium: { width: 340, height: 160 } };
 
@@ -22,7 +24,10 @@ function buildIosRuntime() {
   execFileSync(
     process.execPath,
     ['node_modules/expo-widgets/scripts/build-bundle.mjs', process.cwd(), '--bundle-output', temporaryPath],
-    { env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }, stdio: 'pipe' },
+    {
+      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: 'pipe',
+    },
   );
   renameSync(temporaryPath, RUNTIME_PATH);
 }

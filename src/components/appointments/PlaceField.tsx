@@ -30,7 +30,8 @@ function PlaceSuggestions({
         <ListRow
           key={place.id}
           icon={MapPin}
-          title={place.name} subtitle={place.area}
+          title={place.name}
+          subtitle={place.area}
           trailing={null}
           onPress={() => onSelect(place)}
         />

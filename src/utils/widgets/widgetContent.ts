@@ -79,7 +79,10 @@ function describeStatus(task: Task, date: IsoDate, planStartDate: IsoDate): DueS
   const status = describeDueStatus(task, date, planStartDate);
   if (status === null || task.dueDate === null) return { text: 'No date', urgency: 'normal' };
   if (status.urgency === 'urgent' && task.deadlineDate !== null && task.deadlineDate > date) {
-    return { ...status, text: `Deadline in ${formatCount(countDaysBetween(date, task.deadlineDate), 'day')}` };
+    return {
+      ...status,
+      text: `Deadline in ${formatCount(countDaysBetween(date, task.deadlineDate), 'day')}`,
+    };
   }
   const isInComingWeek = task.dueDate > date && countDaysBetween(date, task.dueDate) < DAYS_PER_WEEK;
   return status.urgency === 'normal' && isInComingWeek
@@ -102,7 +105,9 @@ export function buildWidgetContent({ household, tasks }: WidgetChecklist, date: 
   const isDueCountInSummary = countdownHeadline !== null && dueTasks.length > 0;
   return {
     ...(countdownHeadline ?? getTaskHeadline(dueTasks.length)),
-    ...(isDueCountInSummary ? { summary: `${formatCount(dueTasks.length, 'task')} due` } : { summary: `Next: ${firstTask.title}`, summaryUrl: getTaskUrl(firstTask) }),
+    ...(isDueCountInSummary
+      ? { summary: `${formatCount(dueTasks.length, 'task')} due` }
+      : { summary: `Next: ${firstTask.title}`, summaryUrl: getTaskUrl(firstTask) }),
     tasks: nextTasks.slice(0, WIDGET_TASK_COUNT).map((task) => ({
       title: task.title,
       status: describeStatus(task, date, household.planStartDate),

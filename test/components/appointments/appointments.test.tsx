@@ -3,7 +3,15 @@ import { strFromU8 } from 'fflate';
 import content from '../../../src/config/contentBundle.json';
 import { listAppointments, saveAppointment } from '../../../src/services/appointments/appointmentRepository';
 import { createAppointment } from '../../support/dateFixtures';
-import { advanceTime, createTestDependencies, enterText, pickValue, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  createTestDependencies,
+  enterText,
+  pickValue,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { rejectDatabaseWrites } from '../../support/testDatabase';
 
 async function openRoute(route, { appointments = [], timeZoneName = 'Europe/Berlin' } = {}) {
@@ -179,5 +187,8 @@ test('Home shows the next two appointments', async () => {
 
   await openRoute('/', { appointments });
 
-  expect(screen.getAllByText(/^Visit \d+$/).map(({ props }) => props.children)).toEqual(['Visit 11', 'Visit 12']);
+  expect(screen.getAllByText(/^Visit \d+$/).map(({ props }) => props.children)).toEqual([
+    'Visit 11',
+    'Visit 12',
+  ]);
 });

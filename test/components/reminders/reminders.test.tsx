@@ -3,7 +3,14 @@ import { seedDeniedNotifications, seedGrantedNotifications } from '../../../dev/
 import { saveAppointment } from '../../../src/services/appointments/appointmentRepository';
 import { saveInputDate } from '../../../src/services/checklist/checklistRepository';
 import { BERLIN, createAppointment, listWallClockTimes } from '../../support/dateFixtures';
-import { advanceTime, createTestDependencies, pickValue, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  createTestDependencies,
+  pickValue,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 
 const DEADLINE_ROUTE = '/tasks/renew-pet-rabies-shot';
 const BANNER_TITLE = 'Notifications are off.';
@@ -41,7 +48,9 @@ function listPendingKinds() {
 }
 
 function listGermanTimes(kind) {
-  const reminders = dependencies.notificationScheduler.pendingReminders.filter((reminder) => reminder.kind === kind);
+  const reminders = dependencies.notificationScheduler.pendingReminders.filter(
+    (reminder) => reminder.kind === kind,
+  );
   return [...new Set(listWallClockTimes(reminders, BERLIN).map((text) => text.slice(-5)))];
 }
 
@@ -70,21 +79,26 @@ describe('a finished task', () => {
   });
 });
 
-test.each(['appointment', 'daily'])('the %s reminder is at 08:00 German time after a flight from Texas', async (kind) => {
-  await seedPhone();
-  dependencies.clock.timeZoneName = 'America/Chicago';
-  await startApp();
-  await setForeground(false);
+test.each(['appointment', 'daily'])(
+  'the %s reminder is at 08:00 German time after a flight from Texas',
+  async (kind) => {
+    await seedPhone();
+    dependencies.clock.timeZoneName = 'America/Chicago';
+    await startApp();
+    await setForeground(false);
 
-  dependencies.clock.timeZoneName = 'Europe/Berlin';
-  await setForeground(true);
+    dependencies.clock.timeZoneName = 'Europe/Berlin';
+    await setForeground(true);
 
-  expect(listGermanTimes(kind)).toEqual(['08:00']);
-});
+    expect(listGermanTimes(kind)).toEqual(['08:00']);
+  },
+);
 
 test('a scheduling failure is reported', async () => {
   await seedPhone();
-  jest.spyOn(dependencies.notificationScheduler, 'scheduleReminder').mockRejectedValue(new Error('scheduleReminder failed'));
+  jest
+    .spyOn(dependencies.notificationScheduler, 'scheduleReminder')
+    .mockRejectedValue(new Error('scheduleReminder failed'));
 
   await startApp();
 
@@ -98,7 +112,11 @@ describe('a tap on a reminder', () => {
     await startApp();
     const { notificationScheduler } = dependencies;
 
-    act(() => notificationScheduler.tapReminder(notificationScheduler.pendingReminders.find(({ kind }) => kind === 'deadline')));
+    act(() =>
+      notificationScheduler.tapReminder(
+        notificationScheduler.pendingReminders.find(({ kind }) => kind === 'deadline'),
+      ),
+    );
     await advanceTime();
 
     expect(screen).toHavePathname(DEADLINE_ROUTE);
@@ -120,7 +138,9 @@ describe('with the permission denied', () => {
   });
 
   test('Home names the reminders that are missing', () => {
-    expect(screen.getByText(/You’ll miss reminders for deadlines, appointments and daily tasks/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/You’ll miss reminders for deadlines, appointments and daily tasks/),
+    ).toBeOnTheScreen();
   });
 
   test('the banner opens the system settings', async () => {
@@ -197,12 +217,15 @@ describe('onboarding', () => {
     expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
   });
 
-  test.each(['requestable', 'granted'])('schedules nothing after "Not now" with the permission %s', async (permission) => {
-    await finishOnboarding('Not now', { permission });
+  test.each(['requestable', 'granted'])(
+    'schedules nothing after "Not now" with the permission %s',
+    async (permission) => {
+      await finishOnboarding('Not now', { permission });
 
-    expect(screen).toHavePathname('/');
-    expect(listPendingKinds()).toEqual([]);
-  });
+      expect(screen).toHavePathname('/');
+      expect(listPendingKinds()).toEqual([]);
+    },
+  );
 
   test('shows no Home banner after "Not now"', async () => {
     await finishOnboarding('Not now');

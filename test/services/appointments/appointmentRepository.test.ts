@@ -4,7 +4,11 @@ import { openMigratedDatabase } from '../../support/testDatabase';
 
 test('returns every field as it was saved', async () => {
   const database = await openMigratedDatabase();
-  const appointment = createAppointment({ title: "Müller's; --", placeId: 'housing-office', eventId: 'fair/2027' });
+  const appointment = createAppointment({
+    title: "Müller's; --",
+    placeId: 'housing-office',
+    eventId: 'fair/2027',
+  });
 
   saveAppointment(database, appointment);
 
@@ -20,11 +24,14 @@ test('stores an event occurrence once', async () => {
   expect(listAppointments(database)).toMatchObject([{ id: 'first' }]);
 });
 
-test.each([{ date: '16.02.2027' }, { time: '9:00' }, { timeZone: 'utc' }, { title: '' }, { reminderMinutes: -1 }])(
-  'rejects %o',
-  async (fields) => {
-    const database = await openMigratedDatabase();
+test.each([
+  { date: '16.02.2027' },
+  { time: '9:00' },
+  { timeZone: 'utc' },
+  { title: '' },
+  { reminderMinutes: -1 },
+])('rejects %o', async (fields) => {
+  const database = await openMigratedDatabase();
 
-    expect(() => saveAppointment(database, createAppointment(fields))).toThrow('CHECK constraint failed');
-  },
-);
+  expect(() => saveAppointment(database, createAppointment(fields))).toThrow('CHECK constraint failed');
+});

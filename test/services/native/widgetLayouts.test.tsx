@@ -1,12 +1,22 @@
 import { buildWidgetContent, NOT_SET_UP_CONTENT } from '../../../src/utils/widgets/widgetContent';
 import { createTemplate } from '../../support/checklistFixtures';
 import { ALLOWANCE_TEMPLATE, createChecklist } from '../../support/dateFixtures';
-import { listWidgetNodes, listWidgetTexts, listWidgetUrls, renderAndroidWidget, renderIosWidget, WIDGET_PLATFORMS } from '../../support/renderWidgets';
+import {
+  listWidgetNodes,
+  listWidgetTexts,
+  listWidgetUrls,
+  renderAndroidWidget,
+  renderIosWidget,
+  WIDGET_PLATFORMS,
+} from '../../support/renderWidgets';
 
 const TEMPLATES = [createTemplate('sign-lease', { title: 'Sign the lease', moveInOffset: 0 })];
 
 function createContent(options = {}, templates = TEMPLATES) {
-  return buildWidgetContent(createChecklist(templates, { moveInDate: '2027-01-09', ...options }), '2027-01-09');
+  return buildWidgetContent(
+    createChecklist(templates, { moveInDate: '2027-01-09', ...options }),
+    '2027-01-09',
+  );
 }
 
 describe.each(WIDGET_PLATFORMS)('the $platform layout', ({ renderWidget }) => {
@@ -20,7 +30,9 @@ describe.each(WIDGET_PLATFORMS)('the $platform layout', ({ renderWidget }) => {
   });
 
   test.each(['small', 'medium'])('shows the all-done state at size %s', (size) => {
-    expect(listWidgetTexts(renderWidget(createContent({ doneIds: ['sign-lease'] }), size))).toContain('All done');
+    expect(listWidgetTexts(renderWidget(createContent({ doneIds: ['sign-lease'] }), size))).toContain(
+      'All done',
+    );
   });
 
   test.each([
@@ -44,11 +56,15 @@ describe.each(WIDGET_PLATFORMS)('the $platform layout', ({ renderWidget }) => {
   });
 
   test('counts the days to a deadline', () => {
-    expect(listWidgetTexts(renderWidget(createContent({}, [ALLOWANCE_TEMPLATE]), 'medium'))).toContain('Deadline in 90 days');
+    expect(listWidgetTexts(renderWidget(createContent({}, [ALLOWANCE_TEMPLATE]), 'medium'))).toContain(
+      'Deadline in 90 days',
+    );
   });
 
   test('uses the dark surface color in dark mode', () => {
-    expect(JSON.stringify(renderWidget(createContent(), 'medium', { colorScheme: 'dark' }))).toContain('#18211C');
+    expect(JSON.stringify(renderWidget(createContent(), 'medium', { colorScheme: 'dark' }))).toContain(
+      '#18211C',
+    );
   });
 });
 
@@ -60,9 +76,14 @@ test.each([
   ['the placeholder', undefined, 'small'],
   ['the small widget', NOT_SET_UP_CONTENT, 'small'],
   ['the medium widget', NOT_SET_UP_CONTENT, 'medium'],
-])('the iOS layout sets the container background that iOS 17 requires on %s', (_description, content, size) => {
-  expect(renderIosWidget(content, size).props.modifiers.map(({ $type }) => $type)).toContain('containerBackground');
-});
+])(
+  'the iOS layout sets the container background that iOS 17 requires on %s',
+  (_description, content, size) => {
+    expect(renderIosWidget(content, size).props.modifiers.map(({ $type }) => $type)).toContain(
+      'containerBackground',
+    );
+  },
+);
 
 test('the iOS layout omits the landscape on a tinted Home Screen', () => {
   const tree = renderIosWidget(createContent(), 'small', { widgetRenderingMode: 'accented' });
@@ -71,7 +92,10 @@ test('the iOS layout omits the landscape on a tinted Home Screen', () => {
 });
 
 test('the Android layout omits the task rows that do not fit its height', () => {
-  const content = createContent({}, ['a', 'b', 'c'].map((id) => createTemplate(id)));
+  const content = createContent(
+    {},
+    ['a', 'b', 'c'].map((id) => createTemplate(id)),
+  );
 
   const texts = listWidgetTexts(renderAndroidWidget(content, 'medium', { height: 110 }));
 

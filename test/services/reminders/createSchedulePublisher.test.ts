@@ -1,7 +1,14 @@
 import { createFakeHomeScreenWidget } from '../../../dev/fakes/fakeHomeScreenWidget';
 import { createFakeNotificationScheduler } from '../../../dev/fakes/fakeNotificationScheduler';
 import { createSchedulePublisher } from '../../../src/services/reminders/createSchedulePublisher';
-import { ALLOWANCE_TEMPLATE, BERLIN, createAppointment, createChecklist, createSources, listWallClockTimes } from '../../support/dateFixtures';
+import {
+  ALLOWANCE_TEMPLATE,
+  BERLIN,
+  createAppointment,
+  createChecklist,
+  createSources,
+  listWallClockTimes,
+} from '../../support/dateFixtures';
 import { createStorageDependencies } from '../../support/testDatabase';
 
 let dependencies;
@@ -11,7 +18,11 @@ let publishSchedule;
 beforeEach(async () => {
   const storage = await createStorageDependencies('2027-01-09T10:00+01:00');
   scheduler = Object.assign(createFakeNotificationScheduler(storage.clock), { permission: 'granted' });
-  dependencies = { ...storage, notificationScheduler: scheduler, homeScreenWidget: createFakeHomeScreenWidget(storage.clock) };
+  dependencies = {
+    ...storage,
+    notificationScheduler: scheduler,
+    homeScreenWidget: createFakeHomeScreenWidget(storage.clock),
+  };
   publishSchedule = createSchedulePublisher(dependencies);
 });
 
@@ -50,7 +61,10 @@ test('replaces the reminder of a renamed appointment', async () => {
 });
 
 test('applies overlapping calls in order', async () => {
-  await Promise.all([publishSchedule(createAppointmentSources()), publishSchedule(createAppointmentSources({ time: '14:00' }))]);
+  await Promise.all([
+    publishSchedule(createAppointmentSources()),
+    publishSchedule(createAppointmentSources({ time: '14:00' })),
+  ]);
 
   expect(listWallClockTimes(scheduler.pendingReminders, BERLIN)).toEqual(['2027-02-16 13:00']);
 });
@@ -110,7 +124,10 @@ describe('a move-in date that is entered late', () => {
     publishSchedule(createSources({ checklist: createChecklist([ALLOWANCE_TEMPLATE], { moveInDate }) }));
 
   test.each([
-    ['2026-10-25', '14 days left: the deadline is Sat, January 23. That’s a Saturday. Go by Fri, January 22.'],
+    [
+      '2026-10-25',
+      '14 days left: the deadline is Sat, January 23. That’s a Saturday. Go by Fri, January 22.',
+    ],
     ['2026-10-21', '10 days left: the deadline is Tue, January 19.'],
     ['2026-10-11', 'The deadline is today.'],
     ['2026-10-10', 'The deadline was Fri, January 8. Take care of it as soon as you can.'],
@@ -150,6 +167,8 @@ describe('a move-in date that is entered late', () => {
     await publishMoveIn('2026-10-21');
     deliverRemindersAt('2027-01-11T10:01+01:00');
 
-    expect(scheduler.deliveredReminders).toMatchObject([{ body: '8 days left: the deadline is Tue, January 19.' }]);
+    expect(scheduler.deliveredReminders).toMatchObject([
+      { body: '8 days left: the deadline is Tue, January 19.' },
+    ]);
   });
 });

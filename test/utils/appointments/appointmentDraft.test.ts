@@ -24,7 +24,11 @@ test('uses German time for a directory place before the arrival', () => {
 });
 
 test('keeps the time zone that the user chose', () => {
-  const appointment = completeDraft({ ...draft, placeId: 'housing-office', timeZone: 'local' }, household, CHICAGO);
+  const appointment = completeDraft(
+    { ...draft, placeId: 'housing-office', timeZone: 'local' },
+    household,
+    CHICAGO,
+  );
 
   expect(appointment.timeZone).toBe('local');
 });

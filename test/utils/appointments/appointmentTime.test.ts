@@ -1,4 +1,9 @@
-import { describeConvertedTime, formatAppointmentTime, isUpcoming, suggestTimeZone } from '../../../src/utils/appointments/appointmentTime';
+import {
+  describeConvertedTime,
+  formatAppointmentTime,
+  isUpcoming,
+  suggestTimeZone,
+} from '../../../src/utils/appointments/appointmentTime';
 import { BERLIN, CHICAGO, createAppointment } from '../../support/dateFixtures';
 
 test.each([
@@ -26,9 +31,12 @@ test.each([
   { phase: 'settled', date: '2027-02-13', phone: CHICAGO, expected: 'germany' },
   { phase: 'outbound', date: '2027-02-14', phone: BERLIN, expected: 'germany' },
   { phase: 'outbound', date: '2027-02-15', phone: BERLIN, expected: 'local' },
-])('suggests $expected for $date when $phase on 14 February, in $phone.timeZoneName', ({ phase, date, phone, expected }) => {
-  expect(suggestTimeZone(date, { phase, keyDate: '2027-02-14' }, phone)).toBe(expected);
-});
+])(
+  'suggests $expected for $date when $phase on 14 February, in $phone.timeZoneName',
+  ({ phase, date, phone, expected }) => {
+    expect(suggestTimeZone(date, { phase, keyDate: '2027-02-14' }, phone)).toBe(expected);
+  },
+);
 
 test.each([
   { time: '09:00', now: '2027-02-16T09:59+01:00', expected: true },

@@ -1,6 +1,13 @@
 import { buildAgenda } from '../../../src/utils/appointments/buildAgenda';
 import { listIds } from '../../support/checklistFixtures';
-import { ALLOWANCE_TEMPLATE, BERLIN, CHICAGO, createAppointment, createChecklist, createSources } from '../../support/dateFixtures';
+import {
+  ALLOWANCE_TEMPLATE,
+  BERLIN,
+  CHICAGO,
+  createAppointment,
+  createChecklist,
+  createSources,
+} from '../../support/dateFixtures';
 
 const JANUARY_MS = Date.parse('2027-01-09T12:00Z');
 const DECEMBER_MS = Date.parse('2027-12-01T12:00Z');
@@ -21,7 +28,11 @@ test('merges every kind of date in chronological order', () => {
 });
 
 test('keeps an open deadline, claim and letter as overdue after their dates', () => {
-  expect(listKinds(buildAgenda(sources, DECEMBER_MS, BERLIN).overdueItems)).toEqual(['letter', 'claim', 'deadline']);
+  expect(listKinds(buildAgenda(sources, DECEMBER_MS, BERLIN).overdueItems)).toEqual([
+    'letter',
+    'claim',
+    'deadline',
+  ]);
 });
 
 test('lists a passed appointment and key date latest first', () => {
@@ -29,13 +40,21 @@ test('lists a passed appointment and key date latest first', () => {
 });
 
 test('omits the deadline of a finished task', () => {
-  const checklist = createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2027-03-01', doneIds: ['allowance'] });
+  const checklist = createChecklist([ALLOWANCE_TEMPLATE], {
+    moveInDate: '2027-03-01',
+    doneIds: ['allowance'],
+  });
 
-  expect(listKinds(buildAgenda(createSources({ checklist }), JANUARY_MS, BERLIN).upcomingItems)).toEqual(['keyDate']);
+  expect(listKinds(buildAgenda(createSources({ checklist }), JANUARY_MS, BERLIN).upcomingItems)).toEqual([
+    'keyDate',
+  ]);
 });
 
 test('orders 14:00 German time before 09:00 in Texas', () => {
-  const appointments = [createAppointment({ id: 'texas', timeZone: 'local' }), createAppointment({ id: 'germany', time: '14:00' })];
+  const appointments = [
+    createAppointment({ id: 'texas', timeZone: 'local' }),
+    createAppointment({ id: 'germany', time: '14:00' }),
+  ];
 
   const { upcomingItems } = buildAgenda(createSources({ appointments }), JANUARY_MS, CHICAGO);
 

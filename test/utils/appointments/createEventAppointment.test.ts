@@ -1,6 +1,12 @@
 import { createEventAppointment } from '../../../src/utils/appointments/createEventAppointment';
 
-const OCCURRENCE = { eventId: 'fair/2027', title: 'Fair', date: '2027-05-21', time: '18:00', place: 'Messeplatz' };
+const OCCURRENCE = {
+  eventId: 'fair/2027',
+  title: 'Fair',
+  date: '2027-05-21',
+  time: '18:00',
+  place: 'Messeplatz',
+};
 
 test.each([
   ['2027-05-01T12:00+02:00', 1440],

@@ -1,6 +1,14 @@
 import { buildReminderSchedule } from '../../../src/utils/reminders/buildReminderSchedule';
 import { createTemplate } from '../../support/checklistFixtures';
-import { ALLOWANCE_TEMPLATE, BERLIN, CHICAGO, createAppointment, createChecklist, createSources, listWallClockTimes } from '../../support/dateFixtures';
+import {
+  ALLOWANCE_TEMPLATE,
+  BERLIN,
+  CHICAGO,
+  createAppointment,
+  createChecklist,
+  createSources,
+  listWallClockTimes,
+} from '../../support/dateFixtures';
 
 const CLAIM_DATE = { id: 'claim', date: '2027-02-24', title: 'TLA claim 1', route: '/claims/1' };
 const MAIL_BY_DATE = { id: 'letter', date: '2027-02-24', title: 'Lease notice', route: '/letters/1' };
@@ -10,11 +18,14 @@ function buildSchedule(sources, { now = '2027-01-09T12:00Z', timeZone = BERLIN }
 }
 
 describe('appointment reminders', () => {
-  test.each([CHICAGO, BERLIN])('fires at 08:00 German time for a 09:00 briefing, from $timeZoneName', (timeZone) => {
-    const schedule = buildSchedule({ appointments: [createAppointment()] }, { timeZone });
+  test.each([CHICAGO, BERLIN])(
+    'fires at 08:00 German time for a 09:00 briefing, from $timeZoneName',
+    (timeZone) => {
+      const schedule = buildSchedule({ appointments: [createAppointment()] }, { timeZone });
 
-    expect(listWallClockTimes(schedule, BERLIN)).toEqual(['2027-02-16 08:00']);
-  });
+      expect(listWallClockTimes(schedule, BERLIN)).toEqual(['2027-02-16 08:00']);
+    },
+  );
 
   test.each([
     ['2027-03-13', '2027-03-13 01:00'],
@@ -45,7 +56,10 @@ describe('appointment reminders', () => {
   test('names the start and the place', () => {
     const [reminder] = buildSchedule({ appointments: [createAppointment()] }, { timeZone: CHICAGO });
 
-    expect(reminder).toMatchObject({ title: 'Housing briefing', body: 'Tue, February 16 · 9:00 AM German time · Vogelweh' });
+    expect(reminder).toMatchObject({
+      title: 'Housing briefing',
+      body: 'Tue, February 16 · 9:00 AM German time · Vogelweh',
+    });
   });
 
   test('is absent for an appointment without a reminder', () => {
@@ -53,11 +67,17 @@ describe('appointment reminders', () => {
   });
 
   test('is absent once its time has passed', () => {
-    expect(buildSchedule({ appointments: [createAppointment()] }, { now: '2027-02-16T08:01+01:00' })).toEqual([]);
+    expect(buildSchedule({ appointments: [createAppointment()] }, { now: '2027-02-16T08:01+01:00' })).toEqual(
+      [],
+    );
   });
 
   test('remains when the daily and deadline reminders are off', () => {
-    const schedule = buildSchedule({ appointments: [createAppointment()], dailyHour: null, notifyDeadlines: false });
+    const schedule = buildSchedule({
+      appointments: [createAppointment()],
+      dailyHour: null,
+      notifyDeadlines: false,
+    });
 
     expect(schedule).toHaveLength(1);
   });
@@ -69,7 +89,11 @@ describe('deadline reminders', () => {
   test('fire 14 days before, 3 days before and on the day, across a clock change', () => {
     const schedule = buildSchedule({ checklist }, { now: '2027-08-26T12:00+02:00' });
 
-    expect(listWallClockTimes(schedule, BERLIN)).toEqual(['2027-11-10 09:00', '2027-11-21 09:00', '2027-11-24 09:00']);
+    expect(listWallClockTimes(schedule, BERLIN)).toEqual([
+      '2027-11-10 09:00',
+      '2027-11-21 09:00',
+      '2027-11-24 09:00',
+    ]);
   });
 
   test('state the days that are left when they fire', () => {
@@ -81,9 +105,13 @@ describe('deadline reminders', () => {
   });
 
   test('name the last open day before a deadline on a Sunday', () => {
-    const [reminder] = buildSchedule({ checklist: createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2027-03-01' }) });
+    const [reminder] = buildSchedule({
+      checklist: createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2027-03-01' }),
+    });
 
-    expect(reminder.body).toBe('14 days left: the deadline is Sun, May 30. That’s a Sunday. Go by Fri, May 28.');
+    expect(reminder.body).toBe(
+      '14 days left: the deadline is Sun, May 30. That’s a Sunday. Go by Fri, May 28.',
+    );
   });
 
   test('count from the deadline when a dependent task moves the due date earlier', () => {
@@ -98,17 +126,24 @@ describe('deadline reminders', () => {
   });
 
   test('are absent for a suggested date', () => {
-    expect(buildSchedule({ checklist: createChecklist([createTemplate('pack', { keyOffset: 0 })]) })).toEqual([]);
+    expect(buildSchedule({ checklist: createChecklist([createTemplate('pack', { keyOffset: 0 })]) })).toEqual(
+      [],
+    );
   });
 
   test('are absent for a finished task', () => {
-    const finishedChecklist = createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2027-08-26', doneIds: ['allowance'] });
+    const finishedChecklist = createChecklist([ALLOWANCE_TEMPLATE], {
+      moveInDate: '2027-08-26',
+      doneIds: ['allowance'],
+    });
 
     expect(buildSchedule({ checklist: finishedChecklist })).toEqual([]);
   });
 
   test('fire on the day that a claim is ready to file', () => {
-    expect(listWallClockTimes(buildSchedule({ claimDates: [CLAIM_DATE] }), BERLIN)).toEqual(['2027-02-24 09:00']);
+    expect(listWallClockTimes(buildSchedule({ claimDates: [CLAIM_DATE] }), BERLIN)).toEqual([
+      '2027-02-24 09:00',
+    ]);
   });
 
   test('fire 3 days before and on the mail-by date of a letter', () => {
@@ -118,7 +153,12 @@ describe('deadline reminders', () => {
   });
 
   test('are absent for tasks, claims and letters when notifyDeadlines is false', () => {
-    const sources = { checklist, claimDates: [CLAIM_DATE], mailByDates: [MAIL_BY_DATE], notifyDeadlines: false };
+    const sources = {
+      checklist,
+      claimDates: [CLAIM_DATE],
+      mailByDates: [MAIL_BY_DATE],
+      notifyDeadlines: false,
+    };
 
     expect(buildSchedule(sources)).toEqual([]);
   });
@@ -133,7 +173,9 @@ describe('the daily reminder', () => {
   });
 
   test('is silent when every task is done', () => {
-    expect(buildSchedule({ ...sources, checklist: createChecklist([pickupTemplate], { doneIds: ['pickup'] }) })).toEqual([]);
+    expect(
+      buildSchedule({ ...sources, checklist: createChecklist([pickupTemplate], { doneIds: ['pickup'] }) }),
+    ).toEqual([]);
   });
 
   test('names the countdown and the task of its own day', () => {
@@ -161,17 +203,24 @@ describe('the daily reminder', () => {
   });
 
   test('uses the hour in Texas before the flight', () => {
-    expect(listWallClockTimes(buildSchedule(sources, { timeZone: CHICAGO }), CHICAGO)).toContain('2027-02-13 07:00');
+    expect(listWallClockTimes(buildSchedule(sources, { timeZone: CHICAGO }), CHICAGO)).toContain(
+      '2027-02-13 07:00',
+    );
   });
 
   test('uses the hour in Germany after the flight, when scheduled from Texas', () => {
-    expect(listWallClockTimes(buildSchedule(sources, { timeZone: CHICAGO }), BERLIN)).toContain('2027-02-15 07:00');
+    expect(listWallClockTimes(buildSchedule(sources, { timeZone: CHICAGO }), BERLIN)).toContain(
+      '2027-02-15 07:00',
+    );
   });
 
   test('keeps its hour across the US clock change on a phone that is still in Texas after the arrival date', () => {
     const schedule = buildSchedule(sources, { timeZone: CHICAGO, now: '2027-03-13T06:00-06:00' });
 
-    expect(listWallClockTimes(schedule, CHICAGO).slice(0, 2)).toEqual(['2027-03-13 07:00', '2027-03-14 07:00']);
+    expect(listWallClockTimes(schedule, CHICAGO).slice(0, 2)).toEqual([
+      '2027-03-13 07:00',
+      '2027-03-14 07:00',
+    ]);
   });
 });
 
@@ -179,10 +228,14 @@ describe.each([
   { taskKind: 'suggestions', isDeadline: false },
   { taskKind: 'deadlines', isDeadline: true },
 ])('with 70 dated $taskKind, 5 appointments and the daily reminder', ({ isDeadline }) => {
-  const templates = Array.from({ length: 70 }, (_, index) => createTemplate(`task-${index}`, { keyOffset: index - 30, isDeadline }));
+  const templates = Array.from({ length: 70 }, (_, index) =>
+    createTemplate(`task-${index}`, { keyOffset: index - 30, isDeadline }),
+  );
   const schedule = buildSchedule({
     checklist: createChecklist([...templates, ALLOWANCE_TEMPLATE], { moveInDate: '2027-03-27' }),
-    appointments: ['02', '04', '06', '09', '12'].map((month) => createAppointment({ id: month, date: `2027-${month}-16` })),
+    appointments: ['02', '04', '06', '09', '12'].map((month) =>
+      createAppointment({ id: month, date: `2027-${month}-16` }),
+    ),
     dailyHour: 8,
   });
 
@@ -200,7 +253,9 @@ describe.each([
 });
 
 describe('at the limit', () => {
-  const appointments = Array.from({ length: 60 }, (_, index) => createAppointment({ id: `appointment-${index}` }));
+  const appointments = Array.from({ length: 60 }, (_, index) =>
+    createAppointment({ id: `appointment-${index}` }),
+  );
 
   test('drops the daily reminder before any appointment', () => {
     const checklist = createChecklist([createTemplate('pack', { keyOffset: -36 })]);

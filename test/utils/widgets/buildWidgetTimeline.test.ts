@@ -2,7 +2,10 @@ import { buildWidgetTimeline } from '../../../src/utils/widgets/buildWidgetTimel
 import { createTemplate } from '../../support/checklistFixtures';
 import { BERLIN, CHICAGO, createChecklist, listWallClockTimes } from '../../support/dateFixtures';
 
-const checklist = createChecklist([createTemplate('due-january-11', { keyOffset: -34 }), createTemplate('undated')]);
+const checklist = createChecklist([
+  createTemplate('due-january-11', { keyOffset: -34 }),
+  createTemplate('undated'),
+]);
 
 function buildTimeline({ now = '2027-01-09T12:00Z', timeZone = BERLIN } = {}) {
   return buildWidgetTimeline(checklist, Date.parse(now), timeZone);
@@ -48,7 +51,10 @@ test('advances at German midnight after the flight, when built in Texas', () => 
 });
 
 test('asks for a refresh instead of showing an outdated count after its last day', () => {
-  expect(selectContent(buildTimeline(), '2027-06-01T12:00Z')).toMatchObject({ figure: 'Hallo', summary: 'Tap to refresh' });
+  expect(selectContent(buildTimeline(), '2027-06-01T12:00Z')).toMatchObject({
+    figure: 'Hallo',
+    summary: 'Tap to refresh',
+  });
 });
 
 test('holds no null or undefined, which a property list cannot store', () => {

@@ -81,7 +81,9 @@ export function IosWidgetLayout(
       ];
       if (shape === 'ellipse') return <Ellipse key={key} modifiers={modifiers} />;
       if (shape === 'rectangle') return <Rectangle key={key} modifiers={modifiers} />;
-      return <Image key={key} systemName="arrowtriangle.up.fill" modifiers={[resizable()].concat(modifiers)} />;
+      return (
+        <Image key={key} systemName="arrowtriangle.up.fill" modifiers={[resizable()].concat(modifiers)} />
+      );
     });
   }
 
@@ -130,7 +132,11 @@ export function IosWidgetLayout(
   function renderTask({ title, status, url }: WidgetTask): ReactElement {
     return (
       <Link key={url} destination={url}>
-        <HStack alignment="top" spacing={spacing.sm} modifiers={[padding({ vertical: spacing.xs }), frame({ minHeight: rowHeight })]}>
+        <HStack
+          alignment="top"
+          spacing={spacing.sm}
+          modifiers={[padding({ vertical: spacing.xs }), frame({ minHeight: rowHeight })]}
+        >
           <Image
             systemName="circle"
             size={checkboxSize}
@@ -138,7 +144,12 @@ export function IosWidgetLayout(
             modifiers={[accessibilityHidden()]}
           />
           <VStack alignment="leading" spacing={1}>
-            {renderText(title, { size: fontSizes.body, weight: 'medium', color: colors.text, maxLines: titleLineCount })}
+            {renderText(title, {
+              size: fontSizes.body,
+              weight: 'medium',
+              color: colors.text,
+              maxLines: titleLineCount,
+            })}
             {renderText(status.text, {
               size: fontSizes.secondary,
               weight: 'medium',
