@@ -2,5 +2,5 @@ import type { CommunityDependencies } from '../../../src/services/device/groups/
 import type { FakeDependencies } from '../../fakes/createFakeDependencies';
 
 export function createPreviewCommunityOverrides(_fakes: FakeDependencies): Partial<CommunityDependencies> {
-  return {};
+  return { TileMapView: null };
 }

@@ -40,7 +40,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
   ) : (
     <SaveEventButton
       eventId={event.id}
-      title={title}
+      title={event.isConfirmed ? title : `${title} (expected)`}
       date={getNextEventDate(event, today)}
       time={getStartTime(event)}
       place={place}

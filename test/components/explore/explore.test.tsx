@@ -1,0 +1,225 @@
+import { screen } from 'expo-router/testing-library';
+import { builtInContent } from '../../../src/services/content/contentRepository';
+import { advanceTime, createTestDependencies, enterText, pressButton, pressControl, renderApp } from '../../support/renderApp';
+
+const MAP_ROUTE = '/explore?section=map';
+
+async function openRoute(route, { now = undefined, configure = (_dependencies) => {} } = {}) {
+  const dependencies = await createTestDependencies({ household: {}, now });
+  configure(dependencies);
+  const result = await renderApp(dependencies, route);
+  return { ...dependencies, getPathname: () => result.getPathname() };
+}
+
+describe('Directory', () => {
+  test('finds a name with an umlaut by its two-letter spelling', async () => {
+    await openRoute('/explore');
+
+    await enterText('Search places', 'spinnraedl');
+
+    expect(await screen.findByText('Best matches')).toBeOnTheScreen();
+    expect(screen.getByText('Spinnrädl')).toBeOnTheScreen();
+  });
+
+  test('shows an empty state for a query of only punctuation', async () => {
+    await openRoute('/explore');
+
+    await enterText('Search places', '%');
+
+    expect(await screen.findByText('No places match')).toBeOnTheScreen();
+  });
+
+  test('combines the category and base filters', async () => {
+    await openRoute('/explore');
+
+    await pressControl('radio', 'Pets');
+    await pressControl('checkbox', 'On base');
+
+    expect(screen.getByText('Military Veterinary Clinic, Pulaski')).toBeOnTheScreen();
+    expect(screen.queryByText(/Tierheim|Commissary/)).toBeNull();
+  });
+
+  test('lists the closest place first after location is granted', async () => {
+    await openRoute('/explore');
+
+    await pressControl('radio', 'Travel');
+    await pressControl('checkbox', 'Nearest');
+
+    expect(screen.getAllByText(/ mi$/)[0]).toHaveTextContent('Landstuhl · 0.3 mi');
+  });
+
+  test('keeps a favorite after a restart', async () => {
+    const dependencies = await openRoute('/places/burg-nanstein');
+    await pressControl('checkbox', 'Favorite');
+    screen.unmount();
+
+    await renderApp(dependencies, '/explore');
+    await pressControl('checkbox', 'Favorites');
+
+    expect(screen.getByText('Burg Nanstein')).toBeOnTheScreen();
+  });
+});
+
+describe('Place Detail', () => {
+  test('calculates the opening status in German time on a phone in Chicago', async () => {
+    await openRoute('/places/kapaun-vehicle-registration', {
+      now: '2027-01-06T03:00-06:00',
+      configure: ({ clock }) => (clock.timeZoneName = 'America/Chicago'),
+    });
+
+    expect(screen.getByText('Usually open now')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Vetted', 'police-headquarters'],
+    ['Community-sourced.', 'spinnraedl'],
+    ['Call for hours', 'kmc-housing-office'],
+    ['Approximate pin: it marks the base, not a building or gate.', 'kmc-housing-office'],
+    ['That place isn’t listed', 'unknown'],
+  ])('shows "%s" for %s', async (expectedText, placeId) => {
+    await openRoute(`/places/${placeId}`);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Call', 'kmc-housing-office', 'tel:+496315366672'],
+    [/^Call the base operator/, 'ramstein-finance', 'tel:+496371471110'],
+    ['Directions', 'burg-nanstein', 'https://maps.apple.com/?daddr=49.409833%2C7.573583'],
+  ])('opens the link of the button %s for %s', async (buttonName, placeId, expectedUrl) => {
+    const { linkOpener } = await openRoute(`/places/${placeId}`);
+
+    await pressButton(buttonName);
+
+    expect(linkOpener.openedUrls).toEqual([expectedUrl]);
+  });
+
+  test('links back to a task that names the place', async () => {
+    const task = builtInContent.tasks.find(({ id }) => id === 'start-housing-allowance');
+    const { getPathname } = await openRoute(`/places/${task.placeIds[0]}`);
+
+    await pressButton(task.title);
+
+    expect(getPathname()).toBe('/tasks/start-housing-allowance');
+  });
+});
+
+describe('Map', () => {
+  test('does not ask for location on opening', async () => {
+    const { locationProvider } = await openRoute(MAP_ROUTE);
+
+    expect(locationProvider.promptCount).toBe(0);
+  });
+
+  test('centers on the user after a tap', async () => {
+    const { tileMap } = await openRoute(MAP_ROUTE);
+
+    await pressButton('Show my location');
+
+    expect(tileMap.camera).toEqual({ lat: 49.4131, lon: 7.5702, zoom: 13 });
+  });
+
+  test.each([
+    ['You’re far from Kaiserslautern.', { lat: 29.42, lon: -98.49 }],
+    ['We couldn’t find you.', null],
+  ])('shows "%s" for the position %j', async (expectedText, position) => {
+    await openRoute(MAP_ROUTE, { configure: ({ locationProvider }) => (locationProvider.position = position) });
+
+    await pressButton('Show my location');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('zooms in on a cluster', async () => {
+    const { tileMap } = await openRoute(MAP_ROUTE);
+
+    await pressButton(/^Map pin: \d+ places around Ramstein$/);
+
+    expect(tileMap.camera.zoom).toBe(11);
+  });
+
+  test('lists only the places that share a tapped point', async () => {
+    await openRoute(MAP_ROUTE);
+    await pressControl('radio', 'Schools');
+
+    await pressButton('Map pin: 4 places at Ramstein');
+
+    expect(screen.getByText('Ramstein High School')).toBeOnTheScreen();
+    expect(screen.queryByText('Kaiserslautern High School')).toBeNull();
+  });
+
+  test('opens Place Detail from the pin of one place', async () => {
+    const { getPathname } = await openRoute(MAP_ROUTE);
+    await pressControl('radio', 'Dining');
+
+    await pressButton('Map pin: Restaurant at Burg Nanstein');
+
+    expect(getPathname()).toBe('/places/burg-nanstein-restaurant');
+  });
+
+  test('shows the notice, pins and places in a build without a key', async () => {
+    await openRoute(MAP_ROUTE, { configure: (dependencies) => (dependencies.TileMapView = null) });
+
+    expect(screen.getByText('Map tiles unavailable')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Map pin: \d+ places around Ramstein$/)).toBeOnTheScreen();
+    expect(screen.getByText('KMC Housing Office')).toBeOnTheScreen();
+  });
+
+  test('shows the notice when tiles have not loaded after 6 seconds', async () => {
+    await openRoute(MAP_ROUTE, { configure: ({ tileMap }) => (tileMap.loadDelayMs = null) });
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('Map tiles unavailable')).toBeOnTheScreen();
+  });
+
+  test('removes the notice when slow tiles arrive', async () => {
+    await openRoute(MAP_ROUTE, { configure: ({ tileMap }) => (tileMap.loadDelayMs = 9000) });
+
+    await advanceTime(9000);
+
+    expect(screen.queryByText('Map tiles unavailable')).toBeNull();
+  });
+});
+
+describe('Events and holidays', () => {
+  test('opens an event from the list', async () => {
+    const { getPathname } = await openRoute('/explore?section=events');
+
+    await pressButton(/Fasching parade/);
+
+    expect(getPathname()).toBe('/events/ramstein-fasching-parade-2027-02-09');
+  });
+
+  test('marks an expected date in the appointment that it is saved as', async () => {
+    const { database } = await openRoute('/events/ramstein-fasching-parade-2027-02-09');
+
+    await pressButton(/Save to Dates/);
+
+    expect(database.selectRows('SELECT title FROM appointments')).toEqual([{ title: 'Fasching parade (expected)' }]);
+  });
+
+  test('does not save an event that has only a season', async () => {
+    await openRoute('/events/maikerwe-2027-05-01');
+
+    expect(screen.getByText('Usually in May')).toBeOnTheScreen();
+    expect(screen.queryByText(/Save to Dates/)).toBeNull();
+  });
+
+  test('opens the calendar from the holiday alert on Home', async () => {
+    await openRoute('/', { now: '2027-05-23T08:00+02:00' });
+
+    await pressButton(/Thursday is Corpus Christi/);
+
+    expect(screen.getByText('May 2027')).toBeOnTheScreen();
+  });
+
+  test('filters the calendar by country', async () => {
+    await openRoute('/holidays', { now: '2029-10-20T08:00+02:00' });
+
+    await pressControl('radio', 'US federal');
+
+    expect(screen.getByText('Thanksgiving Day')).toBeOnTheScreen();
+    expect(screen.queryByText(/All Saints/)).toBeNull();
+  });
+});
