@@ -19,8 +19,8 @@
   sourceIds: [general-guidance]
 
 - title: Pharmacies
-  hours: Mon–Fri, about 8:30 AM to 6:30 PM, and Sat until 1 PM
-  note: At night and on Sundays, the door lists the nearest one on duty.
+  hours: Mon–Fri, about 8:30 AM to 6:30 PM
+  note: Saturdays until about 1 PM. At night and on Sundays, the door lists the nearest one on duty.
   sourceIds: [general-guidance, lak]
 
 - title: German doctors

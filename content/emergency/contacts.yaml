@@ -5,7 +5,23 @@
   group: german
   highlight: ambulance
   whenToCall: Danger to life, a fire or a serious injury, on or off base.
-  keywords: ['911', emergency, accident, Notruf, Krankenwagen, not breathing]
+  keywords:
+    [
+      '911',
+      emergency,
+      accident,
+      Notruf,
+      Krankenwagen,
+      not breathing,
+      chest pain,
+      heart attack,
+      stroke,
+      choking,
+      unconscious,
+      bleeding,
+      seizure,
+      smoke,
+    ]
   sourceIds: [bund, mainz, ils]
 
 - id: german-police
@@ -95,7 +111,7 @@
   phone: '+491736284624'
   group: onBase
   whenToCall: Help with abuse at home, after hours. If no one answers, call 116 016.
-  keywords: [domestic violence, DAVA]
+  keywords: [domestic violence, DAVA, husband hit me, wife hit me, partner hurts me, afraid, not safe]
   sourceIds: [ka-dava]
 
 - id: ramstein-sapr
@@ -136,7 +152,7 @@
   phone: '116016'
   group: german
   whenToCall: Free, anonymous support at any hour. You can ask for English.
-  keywords: [domestic abuse, Hilfetelefon]
+  keywords: [domestic abuse, Hilfetelefon, husband hit me, wife hit me, partner hurts me, afraid, not safe]
   sourceIds: [attendorn, hilfe, parit]
 
 - id: crisis-listening
@@ -189,8 +205,9 @@
   label: Military Crisis Line
   phone: '+18447025495'
   group: support
-  whenToCall: You or someone you know is in crisis or thinking of suicide. Always open. From a base phone, dial 988.
-  keywords: [mental health, depression]
+  whenToCall: Thoughts of suicide or any crisis. Always open. On a base phone, dial 988.
+  highlight: urgentCare
+  keywords: [mental health, depression, depressed, suicidal, kill myself, want to die, self-harm]
   sourceIds: [lists]
 
 - id: safe-helpline

@@ -9,6 +9,9 @@ function formatSection({ title, findings }: ReportSection): string {
   return `## ${title}\n\n${lines.join('\n') || 'None.'}`;
 }
 
+// A pager or `head` may close the pipe before the report ends.
+process.stdout.on('error', () => process.exit());
+
 const result = buildBundle('content');
 if ('errors' in result) {
   console.error(

@@ -9,7 +9,7 @@ export type FakeLocationProvider = LocationProvider & {
   position: Coordinates | null;
 };
 
-const LANDSTUHL_POSITION = { lat: 49.4131, lon: 7.5702 };
+const LANDSTUHL_POSITION = { lat: 49.4195, lon: 7.5585 };
 
 export function createFakeLocationProvider(): FakeLocationProvider {
   return {

@@ -37,12 +37,30 @@ test('has events in December 2028', () => {
 });
 
 test.each([
-  ['a vetted place with an undated source', 'places/pets.yaml', 'onBase: true', 'onBase: true\n  vetted: true', 'item 1.vetted'],
+  [
+    'a vetted place with an undated source',
+    'places/pets.yaml',
+    'onBase: true',
+    'onBase: true\n  vetted: true',
+    'item 1.vetted',
+  ],
   ['hours in free text', 'places/pets.yaml', 'hours: Mon-Wed', 'hours: Weekdays', 'item 1.hours'],
   ['a pin outside Germany', 'places/pets.yaml', 'lat: 49', 'lat: 7', 'item 1.lat'],
-  ['a short code with a country code', 'emergency/contacts.yaml', /phone: .112./, "phone: '+49112'", 'item 1.phone'],
+  [
+    'a short code with a country code',
+    'emergency/contacts.yaml',
+    /phone: .112./,
+    "phone: '+49112'",
+    'item 1.phone',
+  ],
   ['a missing ambulance number', 'emergency/contacts.yaml', 'highlight: ambulance', '', 'highlight'],
-  ['an event that ends before it starts', 'events.yaml', '2027-02-08T11:11', '2027-02-08, end: 2027-02-07', 'item 1.dates.0'],
+  [
+    'an event that ends before it starts',
+    'events.yaml',
+    '2027-02-08T11:11',
+    '2027-02-08, end: 2027-02-07',
+    'item 1.dates.0',
+  ],
 ])('names the file and field of %s', (_description, file, searchText, replacementText, field) => {
   expect(listErrorsAfterEdit(file, searchText, replacementText)[0]).toMatchObject({ file, field });
 });

@@ -17,17 +17,23 @@ test('covers 2027 through 2029', () => {
 });
 
 test('agrees with date-holidays on the holidays of Rhineland-Palatinate', () => {
-  expect(listBundledDates(({ country }) => country === 'DE')).toEqual(listReferenceDates(new Holidays('DE', 'RP')));
+  expect(listBundledDates(({ country }) => country === 'DE')).toEqual(
+    listReferenceDates(new Holidays('DE', 'RP')),
+  );
 });
 
 test('agrees with date-holidays on which German holidays are national', () => {
-  expect(listBundledDates(({ country, scope }) => country === 'DE' && scope === 'national')).toEqual(listReferenceDates(new Holidays('DE')));
+  expect(listBundledDates(({ country, scope }) => country === 'DE' && scope === 'national')).toEqual(
+    listReferenceDates(new Holidays('DE')),
+  );
 });
 
 test('agrees with date-holidays on the observed US federal holidays', () => {
   // date-holidays gives the substitute for Veterans Day the type "bank".
   const isFederal = ({ type, substitute }) => type === 'public' || (type === 'bank' && substitute);
-  const expectedDates = listReferenceDates(new Holidays('US'), isFederal).filter((date) => ![0, 6].includes(new Date(date).getUTCDay()));
+  const expectedDates = listReferenceDates(new Holidays('US'), isFederal).filter(
+    (date) => ![0, 6].includes(new Date(date).getUTCDay()),
+  );
 
   expect(listBundledDates(({ country }) => country === 'US')).toEqual(expectedDates);
 });

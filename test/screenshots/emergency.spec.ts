@@ -23,6 +23,7 @@ test('emergency: with an address', async ({ page }) => {
 test('emergency: DSN converter on a device that cannot dial', async ({ page }) => {
   await openPreview(page, '/emergency');
   await page.getByLabel('DSN number').fill('528-2426');
+  await page.getByText('112 answers in English').scrollIntoViewIfNeeded();
   await captureScreen(page, 'emergency-dsn-unknown');
   await page.getByLabel('DSN number').fill('541-7153');
   await captureScreen(page, 'emergency-dsn');

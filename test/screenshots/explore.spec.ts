@@ -37,7 +37,8 @@ test('map: pins and location', async ({ page }) => {
   await page.evaluate(() => (globalThis.fakes.locationProvider.promptResponse = 'allow'));
   await clickButton(page, 'Show my location');
   await captureScreen(page, 'map-location');
-  await findControl(page, 'button', /places at Landstuhl/).last().click();
+  await findControl(page, 'radio', 'Offices').click();
+  await clickButton(page, /places at Landstuhl/);
   await captureScreen(page, 'map-shared-point');
   await clickButton(page, 'Expand the list');
   await captureScreen(page, 'map-list-expanded');
@@ -46,12 +47,15 @@ test('map: pins and location', async ({ page }) => {
 test('map: one category, then dragged to an empty area', async ({ page }) => {
   await openPreview(page, '/explore?section=map', DEFAULT_OPTIONS);
   await findControl(page, 'radio', 'Sights').click();
+  await findControl(page, 'button', /places around Kaiserslautern/)
+    .first()
+    .click();
   await captureScreen(page, 'map-category');
   const { x, y } = await page.getByText('Map tiles unavailable').boundingBox();
-  for (let dragIndex = 0; dragIndex < 3; dragIndex += 1) {
+  for (let dragIndex = 0; dragIndex < 2; dragIndex += 1) {
     await page.mouse.move(x, y);
     await page.mouse.down();
-    await page.mouse.move(x + 220, y, { steps: 4 });
+    await page.mouse.move(x + 220, y + 220, { steps: 4 });
     await page.mouse.up();
   }
   await findControl(page, 'button', 'Back to Kaiserslautern').waitFor();
@@ -76,10 +80,14 @@ for (const [stateName, placeId] of Object.entries(PLACE_IDS_BY_STATE)) {
 test('events: list and details', async ({ page }) => {
   await openPreview(page, '/explore?section=events', { ...DEFAULT_OPTIONS, now: '2027-02-02T09:41+01:00' });
   await captureScreen(page, 'events-list');
-  await clickButton(page, /Fasching parade/);
+  await findControl(page, 'button', /Fasching parade/)
+    .first()
+    .click();
   await captureScreen(page, 'events-expected');
   await clickButton(page, 'Back');
-  await clickButton(page, /Almond blossom/);
+  await findControl(page, 'button', /Almond blossom/)
+    .first()
+    .click();
   await captureScreen(page, 'events-season');
 });
 

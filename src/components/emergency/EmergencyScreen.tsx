@@ -56,7 +56,7 @@ export function EmergencyScreen(): ReactNode {
     <Screen header={<DetailHeader title="Emergency" />}>
       <EmergencyTiles contacts={contacts} />
       <ContactSection
-        title="Sick, and it can’t wait"
+        title="Sick or in crisis"
         contacts={contacts.filter(({ highlight }) => highlight === 'urgentCare')}
       />
       <PhraseCard phrases={emergencyPhrases} />

@@ -61,7 +61,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
           icon={MapPin}
           tone="neutral"
           title={place}
-          onPress={placeId ? () => router.push(`/places/${placeId}`) : undefined}
+          onPress={placeId ? () => router.navigate(`/places/${placeId}`) : undefined}
         />
       </RowGroup>
       {!event.isConfirmed && (

@@ -3,12 +3,14 @@ import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
 import Music from 'lucide-react-native/icons/music';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
+import { spacing } from '../../theme/dimensions';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import type { CommunityEvent } from '../../utils/content/eventSchema';
 import { describeEventDate, getNextEventDate, groupUpcomingEvents } from '../../utils/events/eventDates';
-import { CardSectionList } from '../explore/CardSectionList';
+import { CardList } from '../ui/CardList';
 import { DateRow } from '../explore/DateRow';
 import { PlaceRow } from '../places/PlaceRow';
 import { AppText } from '../ui/AppText';
@@ -22,7 +24,7 @@ function EventRow({ event, today }: { event: CommunityEvent; today: IsoDate }): 
       date={event.season ? null : getNextEventDate(event, today)}
       tone={event.season ? 'neutral' : 'accent'}
       title={event.title}
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.navigate(`/events/${event.id}`)}
     >
       <AppText variant="secondaryStrong" color="textMuted">
         {describeEventDate(event)}
@@ -52,11 +54,15 @@ export function EventList(): ReactNode {
   const { events } = useContentQuery();
   const today = useToday();
   return (
-    <CardSectionList
-      sections={groupUpcomingEvents(events, today)}
+    <CardList
+      sections={[...groupUpcomingEvents(events, today)].map(([title, items]) => ({ title, items }))}
       getKey={(event) => event.id}
       renderRow={(event) => <EventRow event={event} today={today} />}
-      header={<WeeklyEvents />}
+      header={
+        <View style={styles.header}>
+          <WeeklyEvents />
+        </View>
+      }
       emptyState={
         <EmptyState
           icons={[Music, FerrisWheel, Ticket]}
@@ -68,3 +74,5 @@ export function EventList(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

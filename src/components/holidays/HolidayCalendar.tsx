@@ -11,7 +11,7 @@ import { spacing } from '../../theme/dimensions';
 import { formatMonth } from '../../utils/calendar/formatDate';
 import { groupItems } from '../../utils/collections/groupItems';
 import { listClosureDays, type ClosureDay } from '../../utils/holidays/listClosureDays';
-import { CardSectionList } from '../explore/CardSectionList';
+import { CardList } from '../ui/CardList';
 import { DateRow } from '../explore/DateRow';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -56,12 +56,13 @@ export function HolidayCalendar(): ReactNode {
   const [countryFilter, setCountryFilter] = useState<CountryFilter>('all');
   const matchesFilter = ({ country }: Pick<ClosureDay, 'country'>): boolean =>
     countryFilter === 'all' || country === countryFilter;
+  const daysByMonth = groupItems(listClosureDays(content, today).filter(matchesFilter), ({ date }) =>
+    formatMonth(date),
+  );
   const closures = content.holidayClosures.filter(matchesFilter);
   return (
-    <CardSectionList
-      sections={groupItems(listClosureDays(content, today).filter(matchesFilter), ({ date }) =>
-        formatMonth(date),
-      )}
+    <CardList
+      sections={[...daysByMonth].map(([title, items]) => ({ title, items }))}
       getKey={({ date, country, name }) => `${date}:${country}:${name}`}
       renderRow={(day) => <ClosureDayRow day={day} />}
       header={
@@ -95,4 +96,4 @@ export function HolidayCalendar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.sm } });

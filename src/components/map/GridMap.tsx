@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MapViewProps } from '../../services/device/tileMapView';
-import { radii, shadows, spacing } from '../../theme/dimensions';
+import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 import { calculateScaleBar, projectToViewport } from '../../utils/map/camera';
-import { MAX_CAPTION_WIDTH, PIN_SIZE, selectCaptionedPins } from '../../utils/map/selectCaptionedPins';
+import { CAPTION_HEIGHT, layOutCaptions, MAX_CAPTION_WIDTH, PIN_SIZE } from '../../utils/map/layOutCaptions';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { GridLines } from './GridLines';
 import { useMapGesture } from './useMapGesture';
 
 const POSITION_DOT_SIZE = 18;
+const CONTROL_ROW_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
 
 /** The map without tiles: markers on a grid, with captions and a scale bar for orientation. */
 export function GridMap({ camera, size, markers, userPosition, onCameraChange }: MapViewProps): ReactNode {
   const styles = useStyles();
   const { displayedCamera, gestureHandlers } = useMapGesture(camera, onCameraChange);
   const pins = markers.map((marker) => ({ ...marker, ...projectToViewport(marker, displayedCamera, size) }));
+  const captions = layOutCaptions(pins, { ...size, height: size.height - CONTROL_ROW_HEIGHT });
   const userPoint = userPosition && projectToViewport(userPosition, displayedCamera, size);
   const scaleBar = calculateScaleBar(displayedCamera);
   return (
@@ -29,9 +31,9 @@ export function GridMap({ camera, size, markers, userPosition, onCameraChange }:
           </AppText>
           <View style={[styles.scaleBar, { width: scaleBar.width }]} />
         </View>
-        {selectCaptionedPins(pins).map(({ id, x, y, caption }) => (
+        {captions.map(({ x, y, caption }) => (
           <AppText
-            key={id}
+            key={caption}
             aria-hidden
             variant="tabLabel"
             numberOfLines={1}
@@ -72,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     width: MAX_CAPTION_WIDTH,
     marginLeft: -MAX_CAPTION_WIDTH / 2,
-    marginTop: PIN_SIZE / 2,
+    marginTop: -CAPTION_HEIGHT / 2,
   },
   positionDot: {
     position: 'absolute',

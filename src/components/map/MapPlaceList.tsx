@@ -7,7 +7,7 @@ import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { Place } from '../../utils/content/placeSchema';
 import type { Coordinates } from '../../utils/places/distance';
-import { CardSectionList } from '../explore/CardSectionList';
+import { CardList } from '../ui/CardList';
 import { PlaceRow } from '../places/PlaceRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -52,10 +52,9 @@ export function MapPlaceList({
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </View>
-      <CardSectionList
-        // A new key returns the list to its top.
-        key={`${title}:${Boolean(notice)}`}
-        sections={new Map([['', places]])}
+      <CardList
+        scrollResetKey={`${title}:${Boolean(notice)}`}
+        sections={[{ items: places }]}
         getKey={(place) => place.id}
         renderRow={(place) => <PlaceRow place={place} userPosition={userPosition} />}
         header={notice ? <View style={styles.notice}>{notice}</View> : undefined}

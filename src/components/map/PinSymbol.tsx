@@ -4,7 +4,7 @@ import { tones } from '../../theme/colors';
 import { radii, shadows } from '../../theme/dimensions';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import type { Place } from '../../utils/content/placeSchema';
-import { PIN_SIZE } from '../../utils/map/selectCaptionedPins';
+import { PIN_SIZE } from '../../utils/map/layOutCaptions';
 import { PLACE_CATEGORY_STYLES } from '../places/placeCategories';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

@@ -7,8 +7,8 @@ import type { MapMarker } from '../../services/device/tileMapView';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import type { PlaceCategory } from '../../utils/content/placeSchema';
-import { zoomCamera, type Size } from '../../utils/map/camera';
-import { createClusterIndex, listVisiblePins, type MapPin } from '../../utils/map/clusterPlaces';
+import { fitCamera, zoomCamera, type Size } from '../../utils/map/camera';
+import { listPlacePoints, listVisiblePins, type MapPin } from '../../utils/map/clusterPlaces';
 import { sortByDistance } from '../../utils/places/distance';
 import { formatCount } from '../../utils/text/formatCount';
 import { CategoryChips } from '../places/CategoryChips';
@@ -25,10 +25,11 @@ type PlaceMapProps = {
 
 /** Used until the first layout event. */
 const ESTIMATED_MAP_SIZE: Size = { width: 358, height: 340 };
+const MIN_ZOOM_STEP = 0.1;
 
-function describePin({ places, caption, expansionZoom }: MapPin): string {
+function describePin({ places, caption, isCluster }: MapPin): string {
   if (places.length === 1) return caption;
-  return `${places.length} places ${expansionZoom === null ? 'at' : 'around'} ${caption}`;
+  return `${places.length} places ${isCluster ? 'around' : 'at'} ${caption}`;
 }
 
 export function PlaceMap({ category, onCategoryChange }: PlaceMapProps): ReactNode {
@@ -40,11 +41,11 @@ export function PlaceMap({ category, onCategoryChange }: PlaceMapProps): ReactNo
   const [size, setSize] = useState(ESTIMATED_MAP_SIZE);
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
 
-  const clusterIndex = useMemo(
-    () => createClusterIndex(places.filter((place) => category === null || place.category === category)),
+  const points = useMemo(
+    () => listPlacePoints(places.filter((place) => category === null || place.category === category)),
     [places, category],
   );
-  const pins = listVisiblePins(clusterIndex, camera, size);
+  const pins = listVisiblePins(points, camera, size);
   const selectedPin = pins.find(({ id }) => id === selectedPinId);
   const listedPlaces =
     selectedPin?.places ??
@@ -54,9 +55,11 @@ export function PlaceMap({ category, onCategoryChange }: PlaceMapProps): ReactNo
     );
 
   function openPin(pin: MapPin): void {
-    if (pin.expansionZoom !== null) setCamera({ lat: pin.lat, lon: pin.lon, zoom: pin.expansionZoom });
-    else if (pin.places.length > 1) setSelectedPinId(pin.id);
-    else router.push(`/places/${pin.places[0]?.id}`);
+    if (pin.places.length === 1) return router.navigate(`/places/${pin.places[0]?.id}`);
+    const fittedCamera = fitCamera(pin.places, size);
+    // A cluster that zooming in would not split opens as a list, like places that share a point.
+    if (pin.isCluster && fittedCamera.zoom > camera.zoom + MIN_ZOOM_STEP) setCamera(fittedCamera);
+    else setSelectedPinId(pin.id);
   }
 
   const markers = pins.map((pin): MapMarker => ({

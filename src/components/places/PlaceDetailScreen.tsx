@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
@@ -9,8 +7,10 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
+import { filterGuidesByStatus } from '../../utils/guides/selectGuides';
 import { buildMapsUrl, getMapsTarget } from '../../utils/places/mapsLink';
 import { useDialer } from '../emergency/useDialer';
+import { GuideRow } from '../guides/GuideRow';
 import { TaskLinkSection } from '../tasks/TaskLinkSection';
 import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
@@ -19,7 +19,6 @@ import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { RowGroup } from '../ui/Card';
 import { DetailHeader } from '../ui/Headers';
-import { ListRow } from '../ui/ListRow';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -38,8 +37,8 @@ const MAPS_ACTIONS = {
 /** The household's tasks and guides that link to `placeId`. */
 function RelatedContent({ placeId }: { placeId: string }): ReactNode {
   const { household, tasks } = useChecklist();
-  const guides = useContentQuery().guides.filter(
-    ({ placeIds, statuses }) => placeIds.includes(placeId) && statuses.includes(household.status),
+  const guides = filterGuidesByStatus(useContentQuery().guides, household.status).filter(({ placeIds }) =>
+    placeIds.includes(placeId),
   );
   return (
     <>
@@ -50,8 +49,8 @@ function RelatedContent({ placeId }: { placeId: string }): ReactNode {
       {guides.length > 0 && (
         <Section title="Guides">
           <RowGroup>
-            {guides.map(({ id, title }) => (
-              <ListRow key={id} icon={BookOpen} title={title} onPress={() => router.push(`/guides/${id}`)} />
+            {guides.map((guide) => (
+              <GuideRow key={guide.id} guide={guide} />
             ))}
           </RowGroup>
         </Section>

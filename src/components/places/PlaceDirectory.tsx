@@ -16,7 +16,7 @@ import {
   type PlaceFilter,
 } from '../../utils/places/directory';
 import { getPlaceSearchFields } from '../../utils/places/placeSearchFields';
-import { CardSectionList } from '../explore/CardSectionList';
+import { CardList } from '../ui/CardList';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
@@ -29,7 +29,7 @@ type PlaceDirectoryProps = { filter: PlaceFilter; onFilterChange: (filter: Place
 const NO_FAVORITES_STATE = {
   icons: [MapPin, Heart, Castle],
   title: 'No favorites yet',
-  message: 'Open a place and tap the heart to keep it here.',
+  message: 'Tap Favorite on a place to keep it here.',
 } as const;
 
 const NO_MATCHES_STATE = {
@@ -70,7 +70,7 @@ export function PlaceDirectory({ filter, onFilterChange }: PlaceDirectoryProps):
   const emptyStateContent =
     filter.isFavoritesOnly && favoriteIds.length === 0 ? NO_FAVORITES_STATE : NO_MATCHES_STATE;
   return (
-    <CardSectionList
+    <CardList
       sections={sections}
       getKey={(place) => place.id}
       renderRow={(place) => <PlaceRow place={place} userPosition={userPosition} />}
@@ -126,4 +126,4 @@ export function PlaceDirectory({ filter, onFilterChange }: PlaceDirectoryProps):
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.sm } });

@@ -17,7 +17,7 @@ type PlaceFactsProps = { place: Place; onDial: (phone: string) => void };
 const PIN_NOTES: Record<Place['pinAccuracy'], string | null> = {
   exact: null,
   site: 'Approximate pin: it marks the base, not a building or gate.',
-  town: 'Approximate pin: it marks the general area only.',
+  town: 'Approximate pin: it marks the general area.',
 };
 
 function PhoneRow({ place, onDial }: PlaceFactsProps): ReactNode {

@@ -34,7 +34,7 @@ export const PlaceRow = memo(function PlaceRow({ place, userPosition }: PlaceRow
           )}
         </>
       }
-      onPress={() => router.push(`/places/${place.id}`)}
+      onPress={() => router.navigate(`/places/${place.id}`)}
     />
   );
 });

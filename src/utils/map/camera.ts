@@ -8,6 +8,8 @@ export type Size = { width: number; height: number };
 
 export const TILE_SIZE = 256;
 
+/** The share of the viewport that fitted positions span. */
+const FIT_RATIO = 0.55;
 const SCALE_BAR_MILES = [20, 10, 5, 2, 1, 0.5, 0.2, 0.1, 0.05];
 const MIN_SCALE_BAR_MILES = 0.02;
 const MAX_SCALE_BAR_WIDTH = 90;
@@ -39,6 +41,19 @@ export function panCamera(camera: MapCamera, offset: Point): MapCamera {
 
 export function zoomCamera(camera: MapCamera, zoomDelta: number): MapCamera {
   return { ...camera, zoom: Math.min(MAX_MAP_ZOOM, Math.max(MIN_MAP_ZOOM, camera.zoom + zoomDelta)) };
+}
+
+/** Returns the camera that shows all of `positions`, with a margin for their pins. */
+export function fitCamera(positions: readonly Coordinates[], size: Size): MapCamera {
+  const latitudes = positions.map(({ lat }) => lat);
+  const longitudes = positions.map(({ lon }) => lon);
+  const northWest = { lat: Math.max(...latitudes), lon: Math.min(...longitudes) };
+  const southEast = { lat: Math.min(...latitudes), lon: Math.max(...longitudes) };
+  const topLeft = projectToWorld(northWest, 0);
+  const bottomRight = projectToWorld(southEast, 0);
+  const scale = Math.min(size.width / (bottomRight.x - topLeft.x), size.height / (bottomRight.y - topLeft.y));
+  const center = { lat: (northWest.lat + southEast.lat) / 2, lon: (northWest.lon + southEast.lon) / 2 };
+  return zoomCamera({ ...center, zoom: 0 }, Math.log2(scale * FIT_RATIO));
 }
 
 /** Returns the longest round distance whose bar fits MAX_SCALE_BAR_WIDTH. */

@@ -31,17 +31,17 @@ type DirectoryOrder = {
   favoriteIds: readonly string[];
 };
 
-/** Groups `places` by section title. Each place is in one section, and a section may be empty. */
+/** Each place is in one section, and a section may be empty. */
 export function groupDirectoryPlaces(
   places: Place[],
   { origin, isRanked, favoriteIds }: DirectoryOrder,
-): Map<string, Place[]> {
-  if (origin) return new Map([['Closest to you', sortByDistance(places, origin)]]);
-  if (isRanked) return new Map([['Best matches', places]]);
+): { title: string; items: Place[] }[] {
+  if (origin) return [{ title: 'Closest to you', items: sortByDistance(places, origin) }];
+  if (isRanked) return [{ title: 'Best matches', items: places }];
   const otherPlaces = places.filter(({ id }) => !favoriteIds.includes(id));
-  return new Map([
-    ['Your favorites', places.filter(({ id }) => favoriteIds.includes(id))],
-    ['On base', otherPlaces.filter(({ onBase }) => onBase)],
-    ['Off base', otherPlaces.filter(({ onBase }) => !onBase)],
-  ]);
+  return [
+    { title: 'Your favorites', items: places.filter(({ id }) => favoriteIds.includes(id)) },
+    { title: 'On base', items: otherPlaces.filter(({ onBase }) => onBase) },
+    { title: 'Off base', items: otherPlaces.filter(({ onBase }) => !onBase) },
+  ];
 }

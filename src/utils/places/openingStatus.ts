@@ -40,7 +40,7 @@ export function findClosureReason(place: ScheduledPlace, date: IsoDate, holidays
   if (holiday && place.closesOnHolidays) return holiday.name;
   if (!place.closesOnLastWorkday) return null;
   const lastWorkday = findBusinessDayOnOrBefore(getMonthEnd(date), collectHolidayDates(observedHolidays));
-  return date === lastWorkday ? 'the last workday of the month' : null;
+  return date === lastWorkday ? 'month end' : null;
 }
 
 function findNextOpening(
@@ -103,8 +103,9 @@ export function getOpeningStatus(
     return describeClosedStatus(closureReason, findNextOpening(weeklyHours, now, isClosedDate), now.date);
   }
 
+  // Base offices with German staff may close on German holidays too.
   const irregularDay =
-    holidays.find(({ date }) => date === now.date) ??
+    holidays.find(({ date, country }) => date === now.date && (place.onBase || country === 'DE')) ??
     specialDays.find(({ dates }) => dates.includes(now.date));
   if (irregularDay) {
     return {

@@ -4,9 +4,12 @@ import { formatPhoneNumber } from '../../../src/utils/emergency/formatPhoneNumbe
 
 const { contacts, places, dsnPrefixes } = builtInContent;
 
-test.each(['480-1110', '4801110', ' 480 1110 ', '480–1110', '314-480-1110', 'DSN: (314) 480.1110'])('converts the DSN number "%s"', (text) => {
-  expect(convertDsnNumber(text, dsnPrefixes)).toEqual({ phone: '+496371471110', area: 'Ramstein' });
-});
+test.each(['480-1110', '4801110', ' 480 1110 ', '480–1110', '314-480-1110', 'DSN: (314) 480.1110'])(
+  'converts the DSN number "%s"',
+  (text) => {
+    expect(convertDsnNumber(text, dsnPrefixes)).toEqual({ phone: '+496371471110', area: 'Ramstein' });
+  },
+);
 
 test.each([
   ['incomplete', ''],
@@ -20,14 +23,26 @@ test.each([
 });
 
 test('reproduces every listed number from its DSN, except one separate contractor line', () => {
-  const mismatches = [...contacts, ...places].filter(({ dsn, phone }) => dsn && phone && convertDsnNumber(dsn, dsnPrefixes).phone !== phone);
+  const mismatches = [...contacts, ...places].filter(
+    ({ dsn, phone }) => dsn && phone && convertDsnNumber(dsn, dsnPrefixes).phone !== phone,
+  );
 
   expect(mismatches.map(({ id }) => id)).toEqual(['vehicle-processing-center']);
 });
 
-test.each(['112', '22833', '116 117', '0800 071 3516', '+1 844 702 5495', '+44 20 8762 8384', '+49 6371 47 2050', '+49 631 536 6060', '+49 6131 19240', '+49 611 143 537 7233', '+49 69 75350', '+33123456789'])(
-  'formats a number as "%s"',
-  (expected) => {
-    expect(formatPhoneNumber(expected.replaceAll(' ', ''))).toBe(expected);
-  },
-);
+test.each([
+  '112',
+  '22833',
+  '116 117',
+  '0800 071 3516',
+  '+1 844 702 5495',
+  '+44 20 8762 8384',
+  '+49 6371 47 2050',
+  '+49 631 536 6060',
+  '+49 6131 19240',
+  '+49 611 143 537 7233',
+  '+49 69 75350',
+  '+33123456789',
+])('formats a number as "%s"', (expected) => {
+  expect(formatPhoneNumber(expected.replaceAll(' ', ''))).toBe(expected);
+});

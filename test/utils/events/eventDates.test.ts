@@ -22,5 +22,8 @@ test('omits an event that has ended', () => {
 });
 
 test('lists an event with only a season after the dated events of its month', () => {
-  expect(groupUpcomingEvents([LANTERN_WALK, MARKET], '2027-01-09').get('November 2027')).toEqual([MARKET, LANTERN_WALK]);
+  expect(groupUpcomingEvents([LANTERN_WALK, MARKET], '2027-01-09').get('November 2027')).toEqual([
+    MARKET,
+    LANTERN_WALK,
+  ]);
 });

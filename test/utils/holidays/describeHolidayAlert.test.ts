@@ -22,5 +22,7 @@ test('names a holiday of both countries once, with both closures', () => {
 });
 
 test('mentions a second holiday within the 7 days', () => {
-  expect(describeHolidayAlert(builtInContent, '2027-05-26').message).toBe('German shops and offices are closed. Then Memorial Day on Mon, May 31.');
+  expect(describeHolidayAlert(builtInContent, '2027-05-26').message).toBe(
+    'German shops and offices are closed. Then Memorial Day on Mon, May 31.',
+  );
 });

@@ -1,23 +1,27 @@
 import { builtInContent } from '../../../src/services/content/contentRepository';
-import { createClusterIndex, listVisiblePins } from '../../../src/utils/map/clusterPlaces';
-import { selectCaptionedPins } from '../../../src/utils/map/selectCaptionedPins';
+import { fitCamera } from '../../../src/utils/map/camera';
+import { listPlacePoints, listVisiblePins } from '../../../src/utils/map/clusterPlaces';
+import { layOutCaptions } from '../../../src/utils/map/layOutCaptions';
 
 const CENTER = { lat: 49.44, lon: 7.7 };
+const SIZE = { width: 400, height: 400 };
 const OFFICE = { ...CENTER, name: 'Office', area: 'Vogelweh' };
 const NEARBY_SHOP = { lat: 49.44, lon: 7.71, name: 'Shop', area: 'Kaiserslautern' };
 
-function listPins(places, zoom, size = { width: 400, height: 400 }) {
-  return listVisiblePins(createClusterIndex(places), { ...CENTER, zoom }, size);
+function listPins(places, zoom, size = SIZE) {
+  return listVisiblePins(listPlacePoints(places), { ...CENTER, zoom }, size);
 }
 
-test('gives places that share a point one pin without an expansionZoom', () => {
-  expect(listPins([OFFICE, OFFICE], 17)).toMatchObject([{ places: [OFFICE, OFFICE], expansionZoom: null }]);
+test('gives places that share a point one pin that is not a cluster', () => {
+  expect(listPins([OFFICE, OFFICE], 17)).toMatchObject([{ places: [OFFICE, OFFICE], isCluster: false }]);
 });
 
-test('splits a cluster at its expansionZoom', () => {
-  const [cluster] = listPins([OFFICE, NEARBY_SHOP], 10);
+test('splits a cluster once the camera is fitted to its places', () => {
+  const [{ places }] = listPins([OFFICE, NEARBY_SHOP], 10);
 
-  expect(listPins([OFFICE, NEARBY_SHOP], cluster.expansionZoom).map(({ caption }) => caption)).toEqual(['Office', 'Shop']);
+  const pins = listVisiblePins(listPlacePoints(places), fitCamera(places, SIZE), SIZE);
+
+  expect(pins.map(({ caption }) => caption)).toEqual(['Office', 'Shop']);
 });
 
 test('captions a cluster with its most frequent area', () => {
@@ -39,8 +43,15 @@ test.each([7, 10.3, 13, 17])('puts every bundled place in exactly one pin at zoo
   expect(listSortedIds(pins.flatMap(({ places }) => places))).toEqual(listSortedIds(builtInContent.places));
 });
 
-test('omits a caption that would cover another pin', () => {
-  const pins = [{ x: 100, y: 100, caption: 'Ramstein' }, { x: 100, y: 150, caption: 'Landstuhl' }];
+test('moves a caption above its pin when another pin is below', () => {
+  const pins = [
+    { x: 100, y: 100, caption: 'Ramstein' },
+    { x: 100, y: 150, caption: 'Landstuhl' },
+  ];
 
-  expect(selectCaptionedPins(pins)).toMatchObject([{ caption: 'Landstuhl' }]);
+  expect(layOutCaptions(pins, SIZE).map(({ y }) => y)).toEqual([70, 180]);
+});
+
+test('omits a caption that the edge of the map would cut off', () => {
+  expect(layOutCaptions([{ x: 395, y: 100, caption: 'Sembach' }], SIZE)).toEqual([]);
 });

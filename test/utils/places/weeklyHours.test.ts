@@ -5,7 +5,9 @@ function countRangesByDay(text) {
 }
 
 test('assigns each rule to its listed days', () => {
-  expect(countRangesByDay('Mon-Wed, Fri 08:00-12:00, 13:00-16:00; Sat 08:00-12:00')).toEqual([0, 2, 2, 2, 0, 2, 1]);
+  expect(countRangesByDay('Mon-Wed, Fri 08:00-12:00, 13:00-16:00; Sat 08:00-12:00')).toEqual([
+    0, 2, 2, 2, 0, 2, 1,
+  ]);
 });
 
 test('wraps a day range around the end of the week', () => {
