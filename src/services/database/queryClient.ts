@@ -16,12 +16,11 @@ export function createQueryClient(onMutationError: (error: Error) => void): Quer
   });
 }
 
-/** Also refetches unmounted queries, so that a form never takes its initial values from an outdated one. */
+/** Drops unmounted queries, so that a form never takes its initial values from an outdated one. */
 export async function invalidateQueryKeys(
   queryClient: QueryClient,
   queryKeys: readonly QueryKey[],
 ): Promise<void> {
-  await Promise.all(
-    queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'all' })),
-  );
+  for (const queryKey of queryKeys) queryClient.removeQueries({ queryKey, type: 'inactive' });
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
