@@ -42,7 +42,7 @@ test('team up: pairing', async ({ page: hostPage, browser }) => {
   await openWithRelay(joinerPage, '/join');
   await captureState(joinerPage, '2-identity', 'Who’s on this phone?');
   await submitIdentity(joinerPage, JOINER_IDENTITY);
-  await captureState(joinerPage, '4-scan', 'Scan your partner’s code');
+  await captureState(joinerPage, '4-scan', 'Scan the code');
   await clickButton(joinerPage, 'Type the code instead');
   await submitCode(joinerPage, await readShownCode(hostPage));
   await captureState(joinerPage, '5-compare', 'Yes, it matches');
@@ -51,6 +51,15 @@ test('team up: pairing', async ({ page: hostPage, browser }) => {
   await clickButton(hostPage, 'Yes, it matches');
   await captureState(hostPage, '7-paired', 'Up to date');
   await joinerContext.close();
+});
+
+test('team up: expired code', async ({ page }) => {
+  await page.clock.install();
+  await openPreview(page, '/team-up/invite', { samples: ['seedIncomingFamily'] });
+  await submitIdentity(page, HOST_IDENTITY);
+  await readShownCode(page);
+  await page.clock.fastForward('10:00');
+  await captureState(page, 'invite-expired', 'The code has expired');
 });
 
 test('team up: failures while joining', async ({ page }) => {

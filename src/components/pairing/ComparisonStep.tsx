@@ -33,7 +33,6 @@ export function ComparisonStep({
   return (
     <PairingStep
       title="Does your partner’s phone show this number?"
-      message="Look at their screen, or have them read it out. A match means no one else is in between."
       footer={
         <>
           <Button label="Yes, it matches" onPress={onConfirm} />
@@ -45,6 +44,9 @@ export function ComparisonStep({
         <IconTile icon={ShieldCheck} size={48} />
         <AppText variant="countdown" isCentered isTabular>
           {formatInTwoGroups(comparisonNumber)}
+        </AppText>
+        <AppText color="textMuted" isCentered style={styles.explanation}>
+          Look at their screen, or have them read it out. A match means no one else is in between.
         </AppText>
       </Card>
       <Banner icon={Info} tone="primary" message={MOVE_DETAILS_NOTES[side]} />
@@ -59,4 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     borderRadius: radii.hero,
   },
+  explanation: { paddingHorizontal: spacing.xl },
 });

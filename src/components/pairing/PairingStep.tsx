@@ -4,7 +4,7 @@ import { spacing } from '../../theme/dimensions';
 import { AppText } from '../ui/AppText';
 import { TeamUpFrame } from './TeamUpFrame';
 
-type PairingStepProps = { title: string; message: string; footer?: ReactNode; children: ReactNode };
+type PairingStepProps = { title: string; message?: string; footer?: ReactNode; children: ReactNode };
 
 export function PairingStep({ title, message, footer, children }: PairingStepProps): ReactNode {
   return (
@@ -13,9 +13,7 @@ export function PairingStep({ title, message, footer, children }: PairingStepPro
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        <AppText color="textMuted" isCentered>
-          {message}
-        </AppText>
+        {message ? <AppText color="textMuted" isCentered>{message}</AppText> : null}
       </View>
       {children}
     </TeamUpFrame>
@@ -26,7 +24,7 @@ const styles = StyleSheet.create({
   heading: {
     gap: spacing.md,
     marginTop: spacing.md,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.md,
     paddingHorizontal: spacing.sm,
   },
 });

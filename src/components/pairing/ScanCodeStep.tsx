@@ -42,8 +42,8 @@ export function ScanCodeStep({ onCode, onTypeInstead }: ScanCodeStepProps): Reac
 
   return (
     <PairingStep
-      title="Scan your partner’s code"
-      message="On their phone, open More, then Team Up, and tap “Invite my partner.”"
+      title="Scan the code"
+      message="On your partner’s phone, open More, then Team Up, and tap “Invite my partner.”"
       footer={
         <Button
           label="Type the code instead"

@@ -33,12 +33,14 @@ function PairedLink({ pairing }: { pairing: Pairing }): ReactNode {
   return <TeamUpLink {...useSyncStatusDescription(pairing)} />;
 }
 
-/** The sync status, or why the pairing ended. Renders nothing on a phone that works alone. */
+/** The sync status, or why the pairing ended. Renders nothing on a phone that was never paired. */
 export function SyncStatusLabel(): ReactNode {
   const pairing = usePairingQuery();
   const notice = useUnpairNoticeQuery();
   if (pairing) return <PairedLink pairing={pairing} />;
-  return notice && <TeamUpLink icon={Unlink} tone="warning" title={describeUnpairNotice(notice).title} />;
+  // Without a partner's name the pairing never synced, so the checklist has lost nothing.
+  if (!notice?.partnerName) return null;
+  return <TeamUpLink icon={Unlink} tone="warning" title={describeUnpairNotice(notice).title} />;
 }
 
 const styles = StyleSheet.create({

@@ -49,8 +49,8 @@ export function TypeCodeStep({
 
   return (
     <PairingStep
-      title="Type your partner’s code"
-      message="On their phone, open More, then Team Up, and tap “Invite my partner.”"
+      title="Type the code"
+      message="On your partner’s phone, open More, then Team Up, and tap “Invite my partner.”"
       footer={<Button label="Connect" onPress={submitCode} />}
     >
       <TextField
