@@ -16,7 +16,7 @@ import { MESSAGE_VERSION } from '../../src/utils/sync/syncMessage';
 import { SAMPLE_PARTNER_DEVICE_ID } from './support/samplePartner';
 
 /** The sponsor, Alex, has confirmed the comparison number; the partner's first message has not arrived. */
-export async function seedUnconfirmedPairing(dependencies: PairingStorage): Promise<void> {
+async function seedUnconfirmedPairing(dependencies: PairingStorage): Promise<void> {
   const { database, randomSource } = dependencies;
   const keyPair = deriveKeyPair(randomSource.getRandomBytes(KEY_BYTES));
   saveProfile(dependencies, { role: 'primary' });

@@ -13,7 +13,11 @@ export function PairingStep({ title, message, footer, children }: PairingStepPro
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        {message ? <AppText color="textMuted" isCentered>{message}</AppText> : null}
+        {message ? (
+          <AppText color="textMuted" isCentered>
+            {message}
+          </AppText>
+        ) : null}
       </View>
       {children}
     </TeamUpFrame>

@@ -7,7 +7,7 @@ export type PairingSecret = { sharedKey: string; side: Side; sendPairId: string;
 /** `comparisonNumber` has six digits. It is equal on both phones unless a public key was replaced. */
 export type KeyAgreement = { secret: PairingSecret; comparisonNumber: string };
 /** Each relay address is named after the side that writes to it. */
-export type PairIds = Record<Side, string>;
+type PairIds = Record<Side, string>;
 
 export const KEY_BYTES = 32;
 const UUID_BYTES = 16;
