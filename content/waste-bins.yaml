@@ -80,7 +80,7 @@
   name: Gray or black bin
   germanName: Restmüll
   instructions: Whatever can’t be recycled and isn’t hazardous.
-  sourceIds: [county-flyer]
+  sourceIds: [county-flyer, general-guidance]
   items:
     - name: Bandages
       keywords: [Band-Aid]
@@ -93,6 +93,9 @@
       keywords: [baby wipes]
     - name: Dog poop
       keywords: [pet waste]
+    - name: Drinking glasses and mirrors
+      keywords: [wine glass, broken glass]
+      note: The glass containers are only for bottles and jars.
     - name: Pads and tampons
       keywords: [hygiene, sanitary]
     - name: Pizza box, greasy

@@ -1,18 +1,16 @@
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { STATUS_LABELS, STATUSES } from '../../utils/checklist/household';
 import { estimateReadingMinutes } from '../../utils/guides/estimateReadingMinutes';
 import { filterGuidesByStatus, GUIDE_TOPIC_LABELS } from '../../utils/guides/selectGuides';
+import { PlaceRow } from '../places/PlaceRow';
 import { TaskLinkSection } from '../tasks/TaskLinkSection';
 import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { RowGroup } from '../ui/Card';
 import { DetailHeader } from '../ui/Headers';
-import { ListRow } from '../ui/ListRow';
 import { MarkdownBody } from '../ui/MarkdownBody';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { Screen } from '../ui/Screen';
@@ -54,13 +52,7 @@ export function GuideDetailScreen({ guideId }: { guideId: string }): ReactNode {
         <Section title="Where to go">
           <RowGroup>
             {places.map((place) => (
-              <ListRow
-                key={place.id}
-                icon={MapPin}
-                title={place.name}
-                subtitle={place.area}
-                onPress={() => router.push(`/places/${place.id}`)}
-              />
+              <PlaceRow key={place.id} place={place} />
             ))}
           </RowGroup>
         </Section>

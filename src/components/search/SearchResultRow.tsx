@@ -1,28 +1,21 @@
 import { router } from 'expo-router';
 import BookA from 'lucide-react-native/icons/book-a';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import Recycle from 'lucide-react-native/icons/recycle';
 import { memo, type ReactNode } from 'react';
 import type { SearchItem } from '../../utils/search/searchItems';
 import { joinDetails } from '../../utils/text/joinDetails';
+import { ContactRow } from '../emergency/ContactRow';
+import { GuideRow } from '../guides/GuideRow';
+import { PlaceRow } from '../places/PlaceRow';
 import { ListRow } from '../ui/ListRow';
 
 export const SearchResultRow = memo(function SearchResultRow({ item }: { item: SearchItem }): ReactNode {
   const { kind, record } = item;
   switch (kind) {
     case 'guide':
-      return (
-        <ListRow
-          icon={BookOpen}
-          title={record.title}
-          subtitle={joinDetails(['Guide', record.summary])}
-          onPress={() => router.navigate(`/guides/${record.id}`)}
-        />
-      );
+      return <GuideRow guide={record} subtitle={joinDetails(['Guide', record.summary])} />;
     case 'task':
       return (
         <ListRow
@@ -38,15 +31,7 @@ export const SearchResultRow = memo(function SearchResultRow({ item }: { item: S
         />
       );
     case 'contact':
-      return (
-        <ListRow
-          icon={Phone}
-          tone="danger"
-          title={record.label}
-          subtitle={record.whenToCall}
-          onPress={() => router.navigate('/emergency')}
-        />
-      );
+      return <ContactRow contact={record} />;
     case 'letter':
       return (
         <ListRow
@@ -58,15 +43,7 @@ export const SearchResultRow = memo(function SearchResultRow({ item }: { item: S
         />
       );
     case 'place':
-      return (
-        <ListRow
-          icon={MapPin}
-          tone="warning"
-          title={record.name}
-          subtitle={joinDetails(['Place', record.area])}
-          onPress={() => router.navigate(`/places/${record.id}`)}
-        />
-      );
+      return <PlaceRow place={record} />;
     case 'term':
       return (
         <ListRow

@@ -45,7 +45,7 @@ export function SearchScreen({ initialQuery = '' }: { initialQuery?: string }): 
           <View style={styles.field}>
             <SearchField
               label="Search everything"
-              placeholder="Search or ask"
+              placeholder="Search"
               value={query}
               onChange={setQuery}
               autoFocus={initialQuery === ''}

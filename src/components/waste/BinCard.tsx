@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import type { WasteBin, WasteItem } from '../../utils/content/wasteBinSchema';
+import { joinDetails } from '../../utils/text/joinDetails';
 import { AppText } from '../ui/AppText';
-import { Badge, BadgeRow } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { BinTile } from './BinTile';
 
@@ -28,20 +30,19 @@ export function BinCard({ bin, matchedItems }: BinCardProps): ReactNode {
         </View>
       </View>
       {matchedItems?.map(({ name, note }) => (
-        <View key={name}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          {note !== undefined && <AppText>{note}</AppText>}
-        </View>
+        <Banner
+          key={name}
+          icon={Check}
+          tone="primary"
+          title={note === undefined ? name : `${name}.`}
+          message={note}
+        />
       ))}
-      <AppText variant="secondary" color="textMuted">
-        {bin.instructions}
-      </AppText>
+      <AppText>{bin.instructions}</AppText>
       {!matchedItems && (
-        <BadgeRow>
-          {bin.items.map(({ name }) => (
-            <Badge key={name} label={name} />
-          ))}
-        </BadgeRow>
+        <AppText variant="secondary" color="textMuted">
+          {joinDetails(bin.items.map((item) => item.name))}
+        </AppText>
       )}
     </Card>
   );

@@ -16,7 +16,12 @@ export function WhichBinScreen({ initialQuery = '' }: { initialQuery?: string })
   const { wasteBins } = useContentQuery();
   const entries = useMemo(() => listWasteEntries(wasteBins), [wasteBins]);
   const [query, setQuery] = useState(initialQuery);
-  const { results, isPending } = useTextSearch({ items: entries, getFields: getWasteSearchFields, query });
+  const { results, isPending } = useTextSearch({
+    items: entries,
+    getFields: getWasteSearchFields,
+    query,
+    matchMode: 'mostWords',
+  });
 
   const hasQuery = query.trim() !== '';
   const sourceIds = [...new Set(results.flatMap((entry) => entry.bin.sourceIds))];
@@ -41,7 +46,7 @@ export function WhichBinScreen({ initialQuery = '' }: { initialQuery?: string })
             <BinCard key={bin.id} bin={bin} matchedItems={hasQuery ? binEntries : undefined} />
           ))}
           <AppText variant="secondary" color="textMuted">
-            These are Kaiserslautern county’s rules. If your own waste calendar differs, follow the calendar.
+            Based on Kaiserslautern county’s rules. If your own waste calendar differs, follow the calendar.
           </AppText>
           <SourceNote sourceIds={sourceIds} />
         </>

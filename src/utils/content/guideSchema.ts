@@ -25,6 +25,37 @@ export const GUIDE_TOPICS = [
   'shipping',
 ] as const;
 
+const GUIDE_ICON_NAMES = [
+  'basket',
+  'bed',
+  'box',
+  'briefcase',
+  'camera',
+  'car',
+  'fuel',
+  'house',
+  'id-card',
+  'key',
+  'luggage',
+  'mail',
+  'moon',
+  'paw',
+  'people',
+  'phone',
+  'pill',
+  'plane',
+  'plug',
+  'recycle',
+  'school',
+  'signpost',
+  'siren',
+  'snowflake',
+  'stethoscope',
+  'tv',
+  'wallet',
+  'wrench',
+] as const;
+
 export const guideSchema = v.strictObject({
   id: idSchema,
   title: textSchema,
@@ -33,6 +64,7 @@ export const guideSchema = v.strictObject({
   /** Plain text that the guide shows before `body`. */
   answer: textSchema,
   topic: v.picklist(GUIDE_TOPICS),
+  icon: v.picklist(GUIDE_ICON_NAMES),
   /** The ascending sort key within `topic`. */
   order: v.pipe(v.number(), v.integer()),
   phases: phasesSchema,

@@ -7,6 +7,7 @@ import type { LetterTemplate } from '../content/letterSchema';
 import type { Place } from '../content/placeSchema';
 import { filterGuidesByStatus } from '../guides/selectGuides';
 import { listWasteEntries, type WasteEntry } from '../guides/wasteEntries';
+import { getPlaceSearchFields } from '../places/placeSearchFields';
 import type { SearchFields } from './textIndex';
 
 export type SearchItem =
@@ -79,14 +80,11 @@ export function getItemSearchFields({ kind, record }: SearchItem): SearchFields 
     case 'letter':
       return { title: record.title, summary: record.summary };
     case 'place':
-      return {
-        title: record.name,
-        keywords: record.keywords.join(' '),
-        summary: `${record.description} ${record.area}`,
-      };
+      return getPlaceSearchFields(record);
     case 'term':
       return getTermSearchFields(record);
     case 'waste':
-      return getWasteSearchFields(record);
+      // As a title, a common word such as "deposit" would outrank the tasks on that subject.
+      return { title: '', summary: [record.name, ...record.keywords].join(' ') };
   }
 }

@@ -21,6 +21,15 @@ export function listSpellings(word: string): string[] {
   return [plainSpelling, word.replace(UMLAUT_PATTERN, '$1e').replace(COMBINING_MARK_PATTERN, '')];
 }
 
+/** Applies the regular English rules. A term of three letters or fewer, such as "gas", counts as singular. */
+export function listSingularAndPlural(term: string): string[] {
+  if (term.endsWith('ies')) return [term.replace(/ies$/, 'y'), term];
+  if (term.endsWith('xes')) return [term.replace(/es$/, ''), term];
+  if (/..[^s]s$/.test(term)) return [term.replace(/s$/, ''), term];
+  if (/[^aeiou]y$/.test(term)) return [term, term.replace(/y$/, 'ies')];
+  return [term, /[sx]$/.test(term) ? `${term}es` : `${term}s`];
+}
+
 /**
  * Returns candidate English inflections of `term`, most of which are not words: "drive" gives "driving".
  * A short stem gets only its singular and plural, which keeps "car" apart from "care".
@@ -28,7 +37,7 @@ export function listSpellings(word: string): string[] {
 export function listInflections(term: string): string[] {
   const stem = term.replace(INFLECTION_SUFFIX_PATTERN, '');
   if (stem.length >= MIN_STEM_LENGTH) return INFLECTION_SUFFIXES.map((suffix) => stem + suffix);
-  return [term.replace(/(x)es$|(...)s$/, '$1$2'), term.endsWith('x') ? `${term}es` : `${term}s`];
+  return listSingularAndPlural(term);
 }
 
 /** Returns `term` with each pair of adjacent letters swapped. Levenshtein distance counts a swap as two edits. */

@@ -1,21 +1,37 @@
 import type { SearchOptions } from 'minisearch';
-import { listInflections, listSpellings, listTranspositions, splitWords } from './searchTerms';
+import {
+  listInflections,
+  listSingularAndPlural,
+  listSpellings,
+  listTranspositions,
+  splitWords,
+} from './searchTerms';
 import { STOP_WORDS } from './stopWords';
 import type { TextIndex } from './textIndex';
 
-/** `allWords` filters a list. `bestMatches` answers a question, whose words need not all occur. */
-export type MatchMode = 'allWords' | 'bestMatches';
+/**
+ * - `allWords`: the items that match every query word.
+ * - `mostWords`: the items that match the greatest number of query words.
+ * - `bestMatches`: as `allWords`, plus the partial matches that score well.
+ */
+export type MatchMode = 'allWords' | 'mostWords' | 'bestMatches';
 
 type TermLookup = { terms: string[]; weight: number; options?: SearchOptions };
+type Match = { itemIndex: number; wordCount: number; score: number };
 type ScoreByItemIndex = Map<number, number>;
 
-const FIELD_BOOSTS = { title: 4, keywords: 3, summary: 1.5, body: 0.6 };
+const SCORING_OPTIONS: SearchOptions = {
+  boost: { title: 4, keywords: 3, summary: 1.5, body: 0.6 },
+  // A low `b` weakens length normalization, which would rank a guide below every one-line item.
+  bm25: { k: 1.2, b: 0.3, d: 0.5 },
+};
 const INFLECTION_WEIGHT = 0.9;
 const SYNONYM_WEIGHT = 0.7;
+const TYPO_WEIGHT = 0.4;
 const MIN_TYPO_WORD_LENGTH = 4;
 /** Bounds the work for pasted text. */
 const MAX_QUERY_WORD_COUNT = 16;
-/** `bestMatches` drops results that score below this share of the top score. */
+/** `bestMatches` drops a partial match that scores below this share of the top score. */
 const MIN_RELATIVE_SCORE = 0.12;
 
 /** Stop words count only in a query that has no other word. */
@@ -33,7 +49,7 @@ function scoreLookups<Item>({ miniSearch }: TextIndex<Item>, lookups: TermLookup
     for (const term of terms) {
       if (searchedTerms.has(term)) continue;
       searchedTerms.add(term);
-      for (const result of miniSearch.search(term, { boost: FIELD_BOOSTS, ...options })) {
+      for (const result of miniSearch.search(term, { ...SCORING_OPTIONS, ...options })) {
         const itemIndex = Number(result.id);
         scores.set(itemIndex, Math.max(scores.get(itemIndex) ?? 0, result.score * weight));
       }
@@ -54,30 +70,50 @@ function scoreWord<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex
   ]);
   // A number that differs by one digit is another form, building or phone number, not a typo.
   if (scores.size > 0 || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) return scores;
+  const misspellings = spellings.flatMap(listSingularAndPlural);
   return scoreLookups(index, [
-    { terms: spellings, weight: 1, options: { fuzzy: 1, weights: { fuzzy: 1, prefix: 0 } } },
-    { terms: spellings.flatMap(listTranspositions), weight: 1 },
+    { terms: misspellings, weight: TYPO_WEIGHT, options: { fuzzy: 1, weights: { fuzzy: 1, prefix: 0 } } },
+    { terms: misspellings.flatMap(listTranspositions), weight: TYPO_WEIGHT },
   ]);
+}
+
+function rankMatches<Item>(index: TextIndex<Item>, words: string[]): Match[] {
+  const totals = new Map<number, { scoreSum: number; wordCount: number }>();
+  for (const word of words) {
+    const scores = scoreWord(index, word);
+    // MiniSearch measures rarity per field, which overrates a common word that happens to be in one title.
+    const inverseFrequency = Math.log(1 + index.items.length / scores.size);
+    scores.forEach((score, itemIndex) => {
+      const { scoreSum = 0, wordCount = 0 } = totals.get(itemIndex) ?? {};
+      totals.set(itemIndex, { scoreSum: scoreSum + score * inverseFrequency, wordCount: wordCount + 1 });
+    });
+  }
+  return [...totals]
+    .map(([itemIndex, { scoreSum, wordCount }]) => ({ itemIndex, wordCount, score: scoreSum * wordCount }))
+    .sort((left, right) => right.score - left.score || left.itemIndex - right.itemIndex);
+}
+
+function filterMatches(rankedMatches: Match[], queryWordCount: number, matchMode: MatchMode): Match[] {
+  switch (matchMode) {
+    case 'allWords':
+      return rankedMatches.filter(({ wordCount }) => wordCount === queryWordCount);
+    case 'mostWords': {
+      const maxWordCount = Math.max(...rankedMatches.map(({ wordCount }) => wordCount));
+      return rankedMatches.filter(({ wordCount }) => wordCount === maxWordCount);
+    }
+    case 'bestMatches': {
+      const minScore = (rankedMatches[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
+      return rankedMatches.filter(
+        ({ wordCount, score }) => wordCount === queryWordCount || score >= minScore,
+      );
+    }
+  }
 }
 
 /** Returns the matching items, best first. A query without letters or digits matches nothing. */
 export function searchTextIndex<Item>(index: TextIndex<Item>, query: string, matchMode: MatchMode): Item[] {
   const words = listQueryWords(query);
-  const matches = new Map<number, { scoreSum: number; wordCount: number }>();
-  for (const word of words) {
-    scoreWord(index, word).forEach((score, itemIndex) => {
-      const { scoreSum = 0, wordCount = 0 } = matches.get(itemIndex) ?? {};
-      matches.set(itemIndex, { scoreSum: scoreSum + score, wordCount: wordCount + 1 });
-    });
-  }
-  const rankedMatches = [...matches]
-    .map(([itemIndex, { scoreSum, wordCount }]) => ({ itemIndex, wordCount, score: scoreSum * wordCount }))
-    .sort((left, right) => right.score - left.score || left.itemIndex - right.itemIndex);
-  const minScore = (rankedMatches[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
-  return rankedMatches
-    .filter((match) =>
-      matchMode === 'allWords' ? match.wordCount === words.length : match.score >= minScore,
-    )
+  return filterMatches(rankMatches(index, words), words.length, matchMode)
     .map(({ itemIndex }) => index.items[itemIndex])
     .filter((item) => item !== undefined);
 }

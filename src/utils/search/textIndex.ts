@@ -25,7 +25,7 @@ function mapSynonyms(synonymGroups: readonly string[][]): Map<string, string[]> 
   return synonymsByTerm;
 }
 
-/** A title keeps its stop words, so that a name such as "The Who" can be found. */
+/** A title keeps its stop words, so that a query made only of stop words, such as "will", can match. */
 function tokenizeField(text: string, fieldName?: string): string[] {
   const words = [...new Set(splitWords(text))];
   return fieldName === 'title' ? words : words.filter((word) => !STOP_WORDS.has(word));
@@ -41,6 +41,8 @@ export function createTextIndex<Item>(
     fields: ['title', 'keywords', 'summary', 'body'],
     tokenize: tokenizeField,
     processTerm: listSpellings,
+    // searchTextIndex looks up one normalized term at a time.
+    searchOptions: { tokenize: (term) => [term], processTerm: (term) => term },
   });
   return { items, getFields, synonymsByTerm: mapSynonyms(synonymGroups), miniSearch };
 }

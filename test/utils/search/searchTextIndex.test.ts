@@ -50,6 +50,10 @@ describe('typos', () => {
     },
   );
 
+  test('tolerates a typo in the singular of an indexed plural', () => {
+    expect(searchTitles(['Batteries'], 'batery')).toEqual(['Batteries']);
+  });
+
   test('rejects two typos', () => {
     expect(searchTitles(['Commissary'], 'comisary')).toEqual([]);
   });
@@ -113,6 +117,12 @@ describe('ranking', () => {
 
   test('bestMatches ignores a word that matches nothing', () => {
     expect(searchTitles(titles, 'ramstein bananas', { matchMode: 'bestMatches' })).toEqual([
+      'Ramstein Commissary',
+    ]);
+  });
+
+  test('mostWords keeps only the items that match the most words', () => {
+    expect(searchTitles(titles, 'big ramstein commissary', { matchMode: 'mostWords' })).toEqual([
       'Ramstein Commissary',
     ]);
   });
