@@ -64,3 +64,7 @@
 - words: [renew, renewal]
 - words: [expire, expiry, expiration]
 - words: [cost, price, fee]
+- words: [swallowed, ate, ingested]
+- words: [autobahn, highway, freeway]
+- words: [firearm, gun, rifle, pistol, weapon]
+- words: [breakdown, tow, roadside, stranded]
