@@ -1,8 +1,21 @@
-import type { BackupDependencies } from '../../../src/services/device/groups/backupDependencies';
+import { version } from '../../../package.json';
+import { createFakeFilePicker, type FakeFilePicker } from '../fakeFilePicker';
+import { createFakeSystemBackup, type FakeSystemBackup } from '../fakeSystemBackup';
+import type { SqlJsDatabaseFile } from '../sqlJsDatabase';
 import type { FakeCoreDependencies } from './createFakeCoreDependencies';
 
-export type FakeBackupDependencies = BackupDependencies;
+export type FakeBackupDependencies = {
+  appVersion: string;
+  databaseFile: SqlJsDatabaseFile;
+  filePicker: FakeFilePicker;
+  systemBackup: FakeSystemBackup;
+};
 
-export function createFakeBackupDependencies(_core: FakeCoreDependencies): FakeBackupDependencies {
-  return {};
+export function createFakeBackupDependencies(core: FakeCoreDependencies): FakeBackupDependencies {
+  return {
+    appVersion: version,
+    databaseFile: core.database.file,
+    filePicker: createFakeFilePicker(core.fileStore),
+    systemBackup: createFakeSystemBackup(),
+  };
 }

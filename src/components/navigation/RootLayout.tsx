@@ -2,8 +2,11 @@ import { Stack } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useChecklistQuery } from '../../services/checklist/checklistQueries';
 import { useDatabaseStatus } from '../../services/database/useDatabaseStatus';
+import { useSystemBackupExclusion } from '../../services/storage/useSystemBackupExclusion';
+import { useTemporaryFileCleanup } from '../../services/storage/useTemporaryFileCleanup';
 import { ContentRefresher } from '../content/ContentRefresher';
 import { PairingProvider } from '../pairing/PairingProvider';
+import { PendingChangeRunner } from '../recovery/PendingChangeRunner';
 import { ReminderSynchronizer } from '../reminders/ReminderSynchronizer';
 import { AppProviders } from './AppProviders';
 import { getStackScreenOptions } from './getStackScreenOptions';
@@ -21,16 +24,23 @@ const RootStack = memo(function RootStack({ isDatabaseReady, hasChecklist }: Roo
         <Stack.Screen name="welcome" />
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      <Stack.Protected guard={!isDatabaseReady}>
+        <Stack.Screen name="recovery" />
+      </Stack.Protected>
     </Stack>
   );
 });
 
 function RootContent(): ReactNode {
-  const isDatabaseReady = useDatabaseStatus() === 'ready';
+  const databaseStatus = useDatabaseStatus();
+  const isDatabaseReady = databaseStatus === 'ready';
   const hasChecklist = useChecklistQuery() !== null;
+  useSystemBackupExclusion();
+  useTemporaryFileCleanup();
   return (
     <PairingProvider isDatabaseReady={isDatabaseReady}>
       <RootStack isDatabaseReady={isDatabaseReady} hasChecklist={hasChecklist} />
+      {databaseStatus === 'changePending' && <PendingChangeRunner />}
       {isDatabaseReady && <ReminderSynchronizer />}
       {hasChecklist && <ContentRefresher />}
     </PairingProvider>
