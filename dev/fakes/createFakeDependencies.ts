@@ -1,4 +1,3 @@
-import type { Database } from '../../src/services/device/database';
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import {
   createFakeBackupDependencies,
@@ -25,6 +24,7 @@ import {
   createFakeReminderDependencies,
   type FakeReminderDependencies,
 } from './groups/createFakeReminderDependencies';
+import type { SqlJsDatabase } from './sqlJsDatabase';
 
 export type FakeDependencies = FakeCoreDependencies &
   FakeBackupDependencies &
@@ -35,7 +35,7 @@ export type FakeDependencies = FakeCoreDependencies &
   FakeReminderDependencies;
 
 export function createFakeDependencies(
-  database: Database,
+  database: SqlJsDatabase,
   fileStore: FakeFileStore = createFakeFileStore(),
 ): FakeDependencies {
   const core = createFakeCoreDependencies(database, fileStore);

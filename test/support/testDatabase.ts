@@ -33,3 +33,8 @@ export async function createStorageDependencies(now = DEFAULT_TEST_TIME) {
 export function rejectDatabaseWrites(database) {
   database.executeScript('PRAGMA query_only = ON');
 }
+
+/** Makes SQLite report SQLITE_FULL for every write that needs another page. */
+export function preventDatabaseGrowth(database) {
+  database.executeScript('PRAGMA max_page_count = 1');
+}

@@ -1,4 +1,3 @@
-import type { Database } from '../../../src/services/device/database';
 import type { DateTimePickerView } from '../../../src/services/device/dateTimePickerView';
 import type { RandomSource } from '../../../src/services/device/randomSource';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from '../fakeAppLifecycle';
@@ -9,12 +8,13 @@ import { createFakeHaptics, type FakeHaptics } from '../fakeHaptics';
 import { createFakeLinkOpener, type FakeLinkOpener } from '../fakeLinkOpener';
 import { createFakePrinter, type FakePrinter } from '../fakePrinter';
 import { createFakeShareSheet, type FakeShareSheet } from '../fakeShareSheet';
+import type { SqlJsDatabase } from '../sqlJsDatabase';
 import { webCryptoRandomSource } from '../webCryptoRandomSource';
 
 export type FakeCoreDependencies = {
   appLifecycle: FakeAppLifecycle;
   clock: FakeClock;
-  database: Database;
+  database: SqlJsDatabase;
   DateTimePickerView: DateTimePickerView;
   fileStore: FakeFileStore;
   haptics: FakeHaptics;
@@ -25,7 +25,7 @@ export type FakeCoreDependencies = {
 };
 
 export function createFakeCoreDependencies(
-  database: Database,
+  database: SqlJsDatabase,
   fileStore: FakeFileStore,
 ): FakeCoreDependencies {
   return {
