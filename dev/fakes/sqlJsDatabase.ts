@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import type { Database as SqlJsConnection, SqlJsStatic } from 'sql.js';
 import { runTransaction } from '../../src/services/database/runTransaction';
 import type { Database, SqlParameter } from '../../src/services/device/database';
@@ -5,6 +6,12 @@ import type { DatabaseFile } from '../../src/services/device/databaseFile';
 
 export type SqlJsDatabaseFile = DatabaseFile & { readContent(): Uint8Array };
 export type SqlJsDatabase = Database & { file: SqlJsDatabaseFile };
+
+const SQLITE_FILE_HEADER = 'SQLite format 3';
+
+function hasSqliteHeader(bytes: Uint8Array): boolean {
+  return strFromU8(bytes.subarray(0, SQLITE_FILE_HEADER.length), true) === SQLITE_FILE_HEADER;
+}
 
 function createDatabase(getConnection: () => SqlJsConnection): Database {
   const database: Database = {
@@ -29,10 +36,12 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, initialBytes?: Uint8Arra
     return new sqlJs.Database(bytes && new Uint8Array(bytes)).run('PRAGMA foreign_keys = ON');
   }
 
+  let openedBytes = initialBytes;
   let fileConnection = openConnection(initialBytes);
 
   function replaceContent(bytes?: Uint8Array): void {
     fileConnection.close();
+    openedBytes = bytes;
     fileConnection = openConnection(bytes);
   }
 
@@ -49,6 +58,7 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, initialBytes?: Uint8Arra
     replaceContent,
     deleteFile: () => replaceContent(),
     readContent() {
+      if (openedBytes && !hasSqliteHeader(openedBytes)) return openedBytes; // export() would throw.
       const bytes = fileConnection.export();
       replaceContent(bytes); // export() resets the connection's pragmas.
       return bytes;

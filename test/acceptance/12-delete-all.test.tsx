@@ -39,7 +39,7 @@ function describeStores({ database, databaseFile, fileStore, homeScreenWidget, n
 }
 
 function listRelaySeqs({ relayClient }) {
-  return relayClient.envelopeStore.listRows().map(({ seq }) => seq);
+  return relayClient.envelopeStore.listRows().map(({ envelope }) => envelope.seq);
 }
 
 async function openSettingsWithData() {

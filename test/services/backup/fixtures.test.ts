@@ -50,7 +50,7 @@ function readRecords(database) {
     expenses: listExpenses(database),
     receipts: listReceipts(database),
     stays: listStays(database),
-    letters: listLetters(database),
+    letters: listLetters(database).toSorted((left, right) => left.status.localeCompare(right.status)),
     appointments: listAppointments(database),
     favoritePlaceIds: listFavoritePlaceIds(database).toSorted(),
     homeAddress: readPreference(database, homeAddressPreference),
