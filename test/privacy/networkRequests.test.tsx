@@ -95,8 +95,8 @@ test('answering onboarding up to its last step sends nothing', async () => {
   await pressButton('Continue');
   await pressControl('radio', /Active duty/);
   await pressButton('Continue');
-  await pressButton(/know yet|Skip/);
-  await pressButton('Continue');
+  await pressButton('I don’t have a date yet');
+  await pressButton('Skip for now');
   await advanceTime(OBSERVATION_MS);
 
   expect(screen).toHavePathname('/onboarding/reminders');
