@@ -39,7 +39,10 @@ async function writeFixtures(): Promise<void> {
   const pathPrefix = `${OUTPUT_DIRECTORY}/schema-${MIGRATIONS.length}`;
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(`${pathPrefix}.db`, database.file.readContent());
-  writeFileSync(`${pathPrefix}-format-${BACKUP_FORMAT_VERSION}.zip`, await dependencies.fileStore.readBytes(archivePath));
+  writeFileSync(
+    `${pathPrefix}-format-${BACKUP_FORMAT_VERSION}.zip`,
+    await dependencies.fileStore.readBytes(archivePath),
+  );
 }
 
 void writeFixtures();

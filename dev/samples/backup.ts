@@ -18,13 +18,21 @@ export async function seedEveryRecord(
 ): Promise<void> {
   const { database } = dependencies;
   seedIncomingFamily(dependencies);
-  saveCustomTask(dependencies, { taskId: SAMPLE_TASK_ID, definition: { title: 'Sell the kayak', dueDate: null, assignee: 'any' } });
-  saveTaskNotes(dependencies, { taskId: SAMPLE_TASK_ID, notes: 'Ask the neighbors first' });
+  saveCustomTask(dependencies, {
+    taskId: SAMPLE_TASK_ID,
+    definition: { title: 'Sell the kayak', dueDate: null, assignee: 'any' },
+  });
   saveExpense(database, createExpense({ note: 'Wardrobes and lamps' }));
   seedReceipt(dependencies, { kind: 'lodging', nightCount: 10, amountCents: 169_000, photoCount: 2 });
   seedReceipt(dependencies, { note: 'Bäckerei Müller, "groß"', photoCount: 1 });
-  const stay = createStay({ id: 'sample-stay', filings: [{ firstDayNumber: 1, dayCount: 10, status: 'filed' }] });
-  saveStay(database, { ...stay, rateChanges: [{ ...stay.rates, startDate: '2027-07-01', lodgingRateCents: 21_000 }] });
+  const stay = createStay({
+    id: 'sample-stay',
+    filings: [{ firstDayNumber: 1, dayCount: 10, status: 'filed' }],
+  });
+  saveStay(database, {
+    ...stay,
+    rateChanges: [{ ...stay.rates, startDate: '2027-07-01', lodgingRateCents: 21_000 }],
+  });
   seedLetter(dependencies, { templateId: 'lease' });
   seedLetter(dependencies, { templateId: 'internet', status: 'sent', sentOffsetDays: -16 });
   saveAppointment(database, {
@@ -41,6 +49,8 @@ export async function seedEveryRecord(
   seedFavoritePlaces(dependencies);
   seedEmergencyAddress(dependencies);
   await seedPartner(dependencies);
+  // Written last, so the partner lacks it and the next sync message carries the entry table.
+  saveTaskNotes(dependencies, { taskId: SAMPLE_TASK_ID, notes: 'Ask the neighbors first' });
 }
 
 export function seedUnreadableDatabase({ databaseFile }: Pick<Dependencies, 'databaseFile'>): void {

@@ -22,7 +22,14 @@ const EMPTY_STORES = {
 };
 const FILLED_STORES = Object.fromEntries(Object.keys(EMPTY_STORES).map((name) => [name, true]));
 
-function describeStores({ database, databaseFile, fileStore, homeScreenWidget, notificationScheduler, secretStore }) {
+function describeStores({
+  database,
+  databaseFile,
+  fileStore,
+  homeScreenWidget,
+  notificationScheduler,
+  secretStore,
+}) {
   const tables = database.selectRows("SELECT name FROM sqlite_schema WHERE type = 'table'");
   return {
     hasRows: tables.some(({ name }) => database.selectRows(`SELECT 1 FROM ${name}`).length > 0),

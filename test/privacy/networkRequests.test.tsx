@@ -5,12 +5,19 @@ import { endPairing } from '../../src/services/pairing/pairingLifecycle';
 import { readProfile } from '../../src/services/profile/profileRepository';
 import { createHttpRelayClient } from '../../src/services/sync/httpRelayClient';
 import { listRouteUrls } from '../support/appRoutes';
-import { advanceTime, createTestDependencies, pressButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  createTestDependencies,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 const RELAY_URL = 'https://relay.example';
 /** Longer than the delays before the first sync message and the content check. */
 const OBSERVATION_MS = 10_000;
-const USER_TEXT_PATTERN = /Sell the kayak|neighbors|Wardrobes|ckerei|Musterweg|Mustermann|example\.com|landlord|"Alex"|activeDuty|2027-06-15/;
+const USER_TEXT_PATTERN =
+  /Sell the kayak|neighbors|Wardrobes|ckerei|Musterweg|Mustermann|example\.com|landlord|"Alex"|activeDuty|2027-06-15/;
 
 const { mainUrls, onboardingUrls, recoveryUrls } = listRouteUrls();
 
@@ -58,13 +65,17 @@ async function visitScreen(url, seedData) {
 
 /** Includes the sources of images, which the platform loads without JavaScript's network APIs. */
 function listOtherHostUrls() {
-  const imageUrls = screen.root.findAll(({ props }) => /^https?:/.test(props.source?.uri)).map(({ props }) => props.source.uri);
+  const imageUrls = screen.root
+    .findAll(({ props }) => /^https?:/.test(props.source?.uri))
+    .map(({ props }) => props.source.uri);
   return [...requests.map(({ url }) => url), ...imageUrls].filter((url) => !url.startsWith(`${RELAY_URL}/`));
 }
 
 /** Returns all requests as text, followed by the decoded form of each base64 run in them. */
 function readRequestText() {
-  const text = requests.map(({ url, headers, body }) => `${decodeURIComponent(url)} ${JSON.stringify(headers)} ${body}`).join('\n');
+  const text = requests
+    .map(({ url, headers, body }) => `${decodeURIComponent(url)} ${JSON.stringify(headers)} ${body}`)
+    .join('\n');
   const base64Runs = text.match(/[\w+/-]{16,}/g) ?? [];
   return [text, ...base64Runs.map((run) => Buffer.from(run, 'base64').toString())].join('\n');
 }
@@ -106,7 +117,9 @@ test('answering onboarding up to its last step sends nothing', async () => {
 test('the recorded requests of a paired phone include its checklist and the content check', async () => {
   await visitScreen('/', seedEveryRecord);
 
-  expect(requests).toContainEqual(expect.objectContaining({ method: 'POST', body: expect.stringMatching(/ciphertext.{1000}/) }));
+  expect(requests).toContainEqual(
+    expect.objectContaining({ method: 'POST', body: expect.stringMatching(/ciphertext.{1000}/) }),
+  );
   expect(requests).toContainEqual(expect.objectContaining({ url: expect.stringContaining('/content') }));
 });
 
@@ -124,7 +137,9 @@ test('the first launch excludes the documents directory from the system backup',
 
 test('Privacy says so if that exclusion fails', async () => {
   await visitScreen('/settings/privacy', (dependencies) => {
-    jest.spyOn(dependencies.systemBackup, 'excludeDocuments').mockRejectedValue(new Error('Injected failure'));
+    jest
+      .spyOn(dependencies.systemBackup, 'excludeDocuments')
+      .mockRejectedValue(new Error('Injected failure'));
     return seedEveryRecord(dependencies);
   });
 

@@ -19,8 +19,9 @@ test('backup: settings', async ({ page }) => {
   await captureScreen(page, 'backup-delete-all');
   await clickButton(page, 'Cancel');
   await clickButton(page, /Save a backup/);
-  await page.getByText('Last made today').waitFor();
-  await captureScreen(page, 'backup-saved');
+  await page.getByText('Not yet').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'backup-shared');
+  await clickButton(page, 'Yes, it’s saved');
   await page.evaluate(() => void (globalThis.fakes.shareSheet.shareFile = () => new Promise(() => {})));
   await clickButton(page, /Save a backup/);
   await captureScreen(page, 'backup-saving');

@@ -31,20 +31,29 @@ export function AboutScreen(): ReactNode {
         <AppText role="heading" variant="title">
           Hallo K-Town
         </AppText>
-        <AppText color="textMuted">For US military families moving to, living in and leaving Kaiserslautern.</AppText>
+        <AppText color="textMuted">
+          For US military families moving to, living in and leaving Kaiserslautern.
+        </AppText>
       </View>
       <Section title="Disclaimer">
         <Card>
-          <AppText>Hallo K-Town is independent. It isn’t affiliated with or endorsed by the US military or any government.</AppText>
           <AppText>
-            Its guidance, estimates and letters are general information, not legal, tax or medical advice. Rules change, so verify dates and amounts with the responsible office.
+            Hallo K-Town is independent. It isn’t affiliated with or endorsed by the US military or any
+            government.
+          </AppText>
+          <AppText>
+            Its guidance, estimates and letters are general information, not legal, tax or medical advice.
+            Rules change, so verify dates and amounts with the responsible office.
           </AppText>
         </Card>
       </Section>
       <Section title="Versions">
         <RowGroup>
           <ListRow title="App" subtitle={`Version ${appVersion}`} />
-          <ListRow title="Tasks, guides and places" subtitle={`Version ${content.version}, published ${formatDateWithYear(content.publishedAt.slice(0, 10))}`} />
+          <ListRow
+            title="Tasks, guides and places"
+            subtitle={`Version ${content.version}, published ${formatDateWithYear(content.publishedAt.slice(0, 10))}`}
+          />
         </RowGroup>
       </Section>
       <Section title="Credits">

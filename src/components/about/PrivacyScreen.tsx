@@ -17,7 +17,9 @@ export function PrivacyScreen(): ReactNode {
       <AppText role="heading" variant="title">
         Your answers stay on this phone
       </AppText>
-      <AppText color="textMuted">There’s no account, no ads and no tracking. We can’t read anything you enter.</AppText>
+      <AppText color="textMuted">
+        There’s no account, no ads and no tracking. We can’t read anything you enter.
+      </AppText>
       {hasFailed && (
         <Banner
           icon={CloudAlert}

@@ -43,11 +43,23 @@ export function BackupContents({ backup }: { backup: InspectedBackup }): ReactNo
       </View>
       <RowGroup>
         {rows.map(({ icon, title, count }) => (
-          <ListRow key={title} icon={icon} title={title} value={<AppText variant="bodyStrong" isTabular>{count}</AppText>} />
+          <ListRow
+            key={title}
+            icon={icon}
+            title={title}
+            value={
+              <AppText variant="bodyStrong" isTabular>
+                {count}
+              </AppText>
+            }
+          />
         ))}
       </RowGroup>
       {missingPhotoCount > 0 && (
-        <Banner icon={ImageOff} message={`${formatCount(missingPhotoCount, 'photo was', 'photos were')} already missing when this backup was made.`} />
+        <Banner
+          icon={ImageOff}
+          message={`${formatCount(missingPhotoCount, 'photo was', 'photos were')} already missing when this backup was made.`}
+        />
       )}
     </>
   );

@@ -5,7 +5,6 @@ import { usePreferenceQuery } from '../../services/preferences/preferenceQueries
 import { useReceiptsQuery } from '../../services/receipts/receiptQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { shouldSuggestBackup } from '../../utils/backup/backupSuggestion';
-import { ExportProgress } from '../money/ExportProgress';
 import { Banner } from '../ui/Banner';
 import { useSaveBackup } from './useSaveBackup';
 
@@ -13,14 +12,16 @@ export function BackupSuggestion(): ReactNode {
   const receiptCount = useReceiptsQuery().length;
   const lastBackup = usePreferenceQuery(lastBackupPreference);
   const today = useToday();
-  const { progressPercent, saveBackup } = useSaveBackup();
-  if (progressPercent !== null) return <ExportProgress percent={progressPercent} />;
+  const { statusCard, saveBackup } = useSaveBackup();
+  if (statusCard) return statusCard;
   if (!shouldSuggestBackup(receiptCount, lastBackup, today)) return null;
   return (
     <Banner
       icon={HardDriveDownload}
       tone="primary"
-      message={lastBackup ? 'Your newest receipts aren’t in a backup yet.' : 'Your receipts are only on this phone.'}
+      message={
+        lastBackup ? 'Your newest receipts aren’t in a backup yet.' : 'Your receipts are only on this phone.'
+      }
       action={{ label: 'Save a backup', onPress: saveBackup }}
     />
   );

@@ -10,7 +10,13 @@ export function DeleteAllRow({ tone }: { tone: Tone }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <ListRow icon={Trash2} tone={tone} title="Delete all data" subtitle="Start over with an empty app" onPress={() => setIsConfirming(true)} />
+      <ListRow
+        icon={Trash2}
+        tone={tone}
+        title="Delete all data"
+        subtitle="Start over with an empty app"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <DataLossDialog
           title="Delete all data?"

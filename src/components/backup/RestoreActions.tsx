@@ -14,7 +14,12 @@ export function RestoreActions({ isPicking, onRestore, onPickFile }: RestoreActi
   const isPhoneEmpty = databaseStatus === 'ready' && checklist === null;
   return (
     <>
-      <Button label="Restore this backup" icon={History} isDisabled={isPicking} onPress={isPhoneEmpty ? onRestore : () => setIsConfirming(true)} />
+      <Button
+        label="Restore this backup"
+        icon={History}
+        isDisabled={isPicking}
+        onPress={isPhoneEmpty ? onRestore : () => setIsConfirming(true)}
+      />
       <Button label="Choose another file" variant="text" isBusy={isPicking} onPress={onPickFile} />
       {isConfirming && (
         <DataLossDialog

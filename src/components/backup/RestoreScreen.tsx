@@ -20,7 +20,7 @@ import { DetailHeader } from '../ui/Headers';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 import { BackupContents } from './BackupContents';
-import { describeRestoreError } from './describeBackupError';
+import { describeRestoreError, LIMITS_TEXT } from './describeBackupError';
 import { RestoreActions } from './RestoreActions';
 
 function RestoreProgress({ percent }: { percent: number }): ReactNode {
@@ -36,7 +36,11 @@ function RestoreProgress({ percent }: { percent: number }): ReactNode {
   );
   return (
     <Screen footer={footer}>
-      <EmptyState icons={[ReceiptText, History, ListChecks]} title="Bringing everything back" message="Keep the app open until it’s done." />
+      <EmptyState
+        icons={[ReceiptText, History, ListChecks]}
+        title="Bringing everything back"
+        message="Keep the app open until it’s done."
+      />
     </Screen>
   );
 }
@@ -47,7 +51,7 @@ function RestoreSuccess(): ReactNode {
       <EmptyState
         icons={[ReceiptText, CircleCheck, ListChecks]}
         title="Your backup is restored"
-        message="If you shared your checklist with a partner, open Team Up to connect your phones again."
+        message="Sharing your checklist with a partner? Open Team Up to connect again."
       />
     </Screen>
   );
@@ -55,7 +59,8 @@ function RestoreSuccess(): ReactNode {
 
 export function RestoreScreen(): ReactNode {
   const databaseStatus = useDatabaseStatus();
-  const { backup, error, isPicking, isStaging, isCommitted, progressPercent, pickFile, startRestore } = useRestore();
+  const { backup, error, isPicking, isStaging, isCommitted, progressPercent, pickFile, startRestore } =
+    useRestore();
 
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(describeRestoreError(error).title);
@@ -70,14 +75,33 @@ export function RestoreScreen(): ReactNode {
   const errorText = error && describeRestoreError(error);
   if (backup) {
     return (
-      <Screen header={header} footer={<RestoreActions isPicking={isPicking} onRestore={() => startRestore(backup)} onPickFile={pickFile} />}>
-        {errorText && <Banner icon={TriangleAlert} tone="danger" title={`${errorText.title}.`} message={errorText.message} />}
+      <Screen
+        header={header}
+        footer={
+          <RestoreActions
+            isPicking={isPicking}
+            onRestore={() => startRestore(backup)}
+            onPickFile={pickFile}
+          />
+        }
+      >
+        {errorText && (
+          <Banner
+            icon={TriangleAlert}
+            tone="danger"
+            title={`${errorText.title}.`}
+            message={errorText.message}
+          />
+        )}
         <BackupContents backup={backup} />
       </Screen>
     );
   }
   return (
-    <Screen header={header} footer={<Button label="Choose a backup file" icon={FolderOpen} isBusy={isPicking} onPress={pickFile} />}>
+    <Screen
+      header={header}
+      footer={<Button label="Choose a backup file" icon={FolderOpen} isBusy={isPicking} onPress={pickFile} />}
+    >
       {errorText ? (
         <EmptyState icons={[FolderOpen, FileX, TriangleAlert]} {...errorText} />
       ) : (
@@ -86,6 +110,11 @@ export function RestoreScreen(): ReactNode {
           title="Pick up where you left off"
           message="Choose the file you saved from Settings, on this phone or your old one. You’ll see what it holds before anything changes."
         />
+      )}
+      {!errorText && (
+        <AppText variant="secondary" color="textMuted" isCentered>
+          {LIMITS_TEXT}
+        </AppText>
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { isDiskFullError } from '../../utils/backup/isDiskFullError';
 
 type ErrorText = { title: string; message: string };
 
-const LIMITS_TEXT = `A backup holds up to ${MAX_BACKUP_BYTES / 1e9} GB, with at most ${MAX_BACKUP_PHOTO_COUNT.toLocaleString('en-US')} photos and ${MAX_BACKUP_TEXT_BYTES / 1e6} MB of text.`;
+export const LIMITS_TEXT = `A backup holds up to ${MAX_BACKUP_BYTES / 1e9} GB, with at most ${MAX_BACKUP_PHOTO_COUNT.toLocaleString('en-US')} photos and ${MAX_BACKUP_TEXT_BYTES / 1e6} MB of text.`;
 
 const PROBLEM_TEXTS: Record<BackupProblem, ErrorText> = {
   foreign: {
@@ -29,9 +29,15 @@ const PROBLEM_TEXTS: Record<BackupProblem, ErrorText> = {
 function describeCause(error: Error): ErrorText {
   if (error instanceof BackupError) return PROBLEM_TEXTS[error.problem];
   if (isDiskFullError(error)) {
-    return { title: 'This phone is out of space', message: 'Free up about twice the size of the backup, then try again.' };
+    return {
+      title: 'This phone is out of space',
+      message: 'Free up about twice the size of the backup, then try again.',
+    };
   }
-  return { title: 'That didn’t work', message: 'The file couldn’t be copied. If it’s stored online, download it first.' };
+  return {
+    title: 'That didn’t work',
+    message: 'The file couldn’t be copied. If it’s stored online, download it first.',
+  };
 }
 
 export function describeRestoreError(error: Error): ErrorText {
@@ -40,7 +46,9 @@ export function describeRestoreError(error: Error): ErrorText {
 }
 
 export function describeSaveError(error: Error): string {
-  if (error instanceof BackupError && error.problem === 'tooLarge') return `That’s too much for one backup. ${LIMITS_TEXT}`;
-  if (isDiskFullError(error)) return 'No backup was made because this phone is out of space. Free up some storage and try again.';
+  if (error instanceof BackupError && error.problem === 'tooLarge')
+    return `That’s too much for one backup. ${LIMITS_TEXT}`;
+  if (isDiskFullError(error))
+    return 'No backup was made because this phone is out of space. Free up some storage and try again.';
   return 'The backup didn’t finish. Your data is unchanged. Please try again.';
 }

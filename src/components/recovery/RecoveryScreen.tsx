@@ -26,7 +26,8 @@ const FAILURE_TEXTS = {
   },
   newerVersion: {
     title: 'Update the app to continue',
-    message: 'Your data was saved by a newer version of Hallo K-Town. It’s all still here and opens after the update.',
+    message:
+      'Your data was saved by a newer version of Hallo K-Town. It’s all still here and opens after the update.',
   },
   diskFull: {
     title: 'This phone is out of space',
@@ -34,7 +35,8 @@ const FAILURE_TEXTS = {
   },
   changeFailed: {
     title: 'That didn’t finish',
-    message: 'Restoring or deleting your data stopped partway. Check that the phone has free space, then try again to finish.',
+    message:
+      'Restoring or deleting your data stopped partway. Check that the phone has free space, then try again to finish.',
   },
 };
 
@@ -67,9 +69,20 @@ export function RecoveryScreen(): ReactNode {
     <Screen footer={<Button label="Try again" icon={RotateCw} onPress={retryOpening} />}>
       <EmptyState icons={[FolderOpen, LifeBuoy, TriangleAlert]} {...FAILURE_TEXTS[status]} />
       <RowGroup>
-        <ListRow icon={Siren} tone="danger" title="Emergency" subtitle="Every number still works" onPress={() => router.navigate('/emergency')} />
+        <ListRow
+          icon={Siren}
+          tone="danger"
+          title="Emergency"
+          subtitle="Every number still works"
+          onPress={() => router.navigate('/emergency')}
+        />
         {status !== 'changeFailed' && (
-          <ListRow icon={History} title="Restore from a backup" subtitle="Use a file you saved earlier" onPress={() => router.navigate('/restore')} />
+          <ListRow
+            icon={History}
+            title="Restore from a backup"
+            subtitle="Use a file you saved earlier"
+            onPress={() => router.navigate('/restore')}
+          />
         )}
         <DeleteAllRow tone="neutral" />
       </RowGroup>

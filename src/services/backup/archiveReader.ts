@@ -2,7 +2,14 @@ import { strFromU8, ZipPassThrough } from 'fflate';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_TEXT_BYTES } from '../../config/backupLimits';
 import { assertWithinLimit, BackupError } from '../../utils/backup/backupError';
 import { MANIFEST_ENTRY_NAME } from '../../utils/backup/backupFormat';
-import { END_RECORD_BYTES, LOCAL_HEADER_BYTES, parseCentralDirectory, parseEndRecord, parseLocalHeaderLength, type DirectoryEntry } from '../../utils/backup/zipStructure';
+import {
+  END_RECORD_BYTES,
+  LOCAL_HEADER_BYTES,
+  parseCentralDirectory,
+  parseEndRecord,
+  parseLocalHeaderLength,
+  type DirectoryEntry,
+} from '../../utils/backup/zipStructure';
 import type { FileReader, FileWriter } from '../device/fileStore';
 import { yieldToEventLoop } from '../files/progress';
 
@@ -11,7 +18,10 @@ const CHUNK_BYTE_COUNT = 256 * 1024;
 function readExactBytes(reader: FileReader, offset: number, byteCount: number): Uint8Array {
   const bytes = reader.readBytes(offset, byteCount);
   if (bytes.length === byteCount) return bytes;
-  throw new BackupError('corrupt', `readExactBytes: byteCount=${byteCount} at offset=${offset} exceeds the file`);
+  throw new BackupError(
+    'corrupt',
+    `readExactBytes: byteCount=${byteCount} at offset=${offset} exceeds the file`,
+  );
 }
 
 function readDataOffset(reader: FileReader, { headerOffset }: DirectoryEntry): number {
@@ -28,7 +38,10 @@ function createChecksumStream(): ZipPassThrough {
 function assertChecksum(stream: ZipPassThrough, { crc32, headerOffset }: DirectoryEntry): void {
   stream.push(new Uint8Array(), true);
   if (stream.crc === crc32) return;
-  throw new BackupError('corrupt', `assertChecksum: expected crc32=${crc32} at headerOffset=${headerOffset}, got ${stream.crc}`);
+  throw new BackupError(
+    'corrupt',
+    `assertChecksum: expected crc32=${crc32} at headerOffset=${headerOffset}, got ${stream.crc}`,
+  );
 }
 
 /** Returns the entries by name, after checking that the file is a complete backup within the size limit. */
@@ -40,8 +53,11 @@ export function readDirectory(reader: FileReader, fileByteCount: number): Map<st
     throw new BackupError('foreign', `readDirectory: the first entry is not ${MANIFEST_ENTRY_NAME}`);
   }
 
-  const directory = parseEndRecord(readExactBytes(reader, fileByteCount - END_RECORD_BYTES, END_RECORD_BYTES));
-  if (!directory) throw new BackupError('truncated', `readDirectory: no end record in fileByteCount=${fileByteCount}`);
+  const directory = parseEndRecord(
+    readExactBytes(reader, fileByteCount - END_RECORD_BYTES, END_RECORD_BYTES),
+  );
+  if (!directory)
+    throw new BackupError('truncated', `readDirectory: no end record in fileByteCount=${fileByteCount}`);
   assertWithinLimit('directory.byteCount', directory.byteCount, MAX_BACKUP_TEXT_BYTES);
   const entries = parseCentralDirectory(readExactBytes(reader, directory.offset, directory.byteCount));
 
@@ -63,11 +79,19 @@ export function readEntryText(reader: FileReader, entry: DirectoryEntry): string
 }
 
 /** Holds one chunk in memory at a time. */
-export async function copyEntry(reader: FileReader, entry: DirectoryEntry, writer: FileWriter): Promise<void> {
+export async function copyEntry(
+  reader: FileReader,
+  entry: DirectoryEntry,
+  writer: FileWriter,
+): Promise<void> {
   const dataOffset = readDataOffset(reader, entry);
   const checksumStream = createChecksumStream();
   for (let offset = 0; offset < entry.byteCount; offset += CHUNK_BYTE_COUNT) {
-    const chunk = readExactBytes(reader, dataOffset + offset, Math.min(CHUNK_BYTE_COUNT, entry.byteCount - offset));
+    const chunk = readExactBytes(
+      reader,
+      dataOffset + offset,
+      Math.min(CHUNK_BYTE_COUNT, entry.byteCount - offset),
+    );
     checksumStream.push(chunk);
     writer.writeBytes(chunk);
     await yieldToEventLoop();

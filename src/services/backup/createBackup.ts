@@ -1,4 +1,10 @@
-import { BACKUP_FORMAT_VERSION, getPhotoEntryName, MANIFEST_ENTRY_NAME, RECORDS_ENTRY_NAME, type BackupManifest } from '../../utils/backup/backupFormat';
+import {
+  BACKUP_FORMAT_VERSION,
+  getPhotoEntryName,
+  MANIFEST_ENTRY_NAME,
+  RECORDS_ENTRY_NAME,
+  type BackupManifest,
+} from '../../utils/backup/backupFormat';
 import { readSchemaVersion } from '../database/migrateDatabase';
 import type { Dependencies } from '../dependencies';
 import { getToday } from '../device/clock';
@@ -25,7 +31,10 @@ export async function createBackup(
   const entries: ZipEntry[] = [
     { name: MANIFEST_ENTRY_NAME, text: JSON.stringify(manifest) },
     { name: RECORDS_ENTRY_NAME, text: JSON.stringify(exportTables(database)) },
-    ...manifest.photoPaths.map((photoPath, photoIndex) => ({ name: getPhotoEntryName(photoIndex), sourcePath: getPhotoFilePath(photoPath) })),
+    ...manifest.photoPaths.map((photoPath, photoIndex) => ({
+      name: getPhotoEntryName(photoIndex),
+      sourcePath: getPhotoFilePath(photoPath),
+    })),
   ];
   const archivePath = getExportPath(`Hallo-K-Town-backup-${manifest.createdDate}.zip`);
   await writeZipFile(fileStore, archivePath, entries, onProgress);

@@ -1,5 +1,13 @@
 import { BackupError } from '../../utils/backup/backupError';
-import { getPhotoEntryName, MANIFEST_ENTRY_NAME, parseManifest, parseRecords, RECORDS_ENTRY_NAME, type BackupManifest, type RowsByTable } from '../../utils/backup/backupFormat';
+import {
+  getPhotoEntryName,
+  MANIFEST_ENTRY_NAME,
+  parseManifest,
+  parseRecords,
+  RECORDS_ENTRY_NAME,
+  type BackupManifest,
+  type RowsByTable,
+} from '../../utils/backup/backupFormat';
 import type { DirectoryEntry } from '../../utils/backup/zipStructure';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import { migrateDatabase, MIGRATIONS } from '../database/migrateDatabase';
@@ -36,7 +44,11 @@ function requireEntry(entries: EntriesByName, entryName: string): DirectoryEntry
 }
 
 /** Loads the rows into the schema that they were exported from, where its constraints check them, then migrates. */
-function loadRecords(database: Database, { schemaVersion, createdDate }: BackupManifest, rowsByTable: RowsByTable): { summary: RecordSummary; referencedPaths: Set<string> } {
+function loadRecords(
+  database: Database,
+  { schemaVersion, createdDate }: BackupManifest,
+  rowsByTable: RowsByTable,
+): { summary: RecordSummary; referencedPaths: Set<string> } {
   migrateDatabase(database, MIGRATIONS.slice(0, schemaVersion));
   importTables(database, rowsByTable);
   migrateDatabase(database);
@@ -46,23 +58,33 @@ function loadRecords(database: Database, { schemaVersion, createdDate }: BackupM
 }
 
 /** A photo's file name comes from its validated record, never from the name of an entry. */
-function listPhotos(entries: EntriesByName, photoPaths: string[], referencedPaths: Set<string>): BackupPhoto[] {
+function listPhotos(
+  entries: EntriesByName,
+  photoPaths: string[],
+  referencedPaths: Set<string>,
+): BackupPhoto[] {
   return photoPaths.map((photoPath, photoIndex) => {
     const fileName = PHOTO_PATH_PATTERN.exec(photoPath)?.[1];
-    if (!fileName || !referencedPaths.has(photoPath)) throw new Error(`listPhotos: invalid path at photoIndex=${photoIndex}`);
+    if (!fileName || !referencedPaths.has(photoPath))
+      throw new Error(`listPhotos: invalid path at photoIndex=${photoIndex}`);
     return { fileName, entry: requireEntry(entries, getPhotoEntryName(photoIndex)) };
   });
 }
 
 /** Validates everything except the photos' checksums, and writes nothing. Throws BackupError for an invalid file. */
-export function inspectBackup({ databaseFile, fileStore }: Pick<Dependencies, 'databaseFile' | 'fileStore'>, archivePath: FilePath): InspectedBackup {
+export function inspectBackup(
+  { databaseFile, fileStore }: Pick<Dependencies, 'databaseFile' | 'fileStore'>,
+  archivePath: FilePath,
+): InspectedBackup {
   const reader = fileStore.openReader(archivePath);
   try {
     const entries = readDirectory(reader, fileStore.getByteCount(archivePath));
     const manifestJson = readEntryText(reader, requireEntry(entries, MANIFEST_ENTRY_NAME));
     const manifest = parseManifest(manifestJson, MIGRATIONS.length);
     const rowsByTable = parseRecords(readEntryText(reader, requireEntry(entries, RECORDS_ENTRY_NAME)));
-    const { bytes, result } = databaseFile.buildContent((database) => loadRecords(database, manifest, rowsByTable));
+    const { bytes, result } = databaseFile.buildContent((database) =>
+      loadRecords(database, manifest, rowsByTable),
+    );
     const photos = listPhotos(entries, manifest.photoPaths, result.referencedPaths);
     return {
       archivePath,
@@ -74,7 +96,9 @@ export function inspectBackup({ databaseFile, fileStore }: Pick<Dependencies, 'd
     };
   } catch (cause) {
     if (cause instanceof BackupError) throw cause;
-    throw new BackupError('corrupt', `inspectBackup: invalid content in archivePath=${archivePath}`, { cause });
+    throw new BackupError('corrupt', `inspectBackup: invalid content in archivePath=${archivePath}`, {
+      cause,
+    });
   } finally {
     reader.close();
   }

@@ -16,7 +16,11 @@ const STAGED_PHOTO_DIRECTORY: FilePath = `${STAGING_DIRECTORY}/photos`;
 const UNCOMMITTED_DATABASE_PATH: FilePath = `${STAGING_DIRECTORY}/uncommitted.db`;
 const COMMITTED_DATABASE_PATH: FilePath = `${STAGING_DIRECTORY}/committed.db`;
 
-async function stagePhotos(fileStore: FileStore, { archivePath, photos }: InspectedBackup, onProgress: ProgressListener): Promise<void> {
+async function stagePhotos(
+  fileStore: FileStore,
+  { archivePath, photos }: InspectedBackup,
+  onProgress: ProgressListener,
+): Promise<void> {
   const reader = fileStore.openReader(archivePath);
   try {
     for (const [index, { fileName, entry }] of photos.entries()) {
@@ -37,7 +41,11 @@ export function discardUncommittedRestore(fileStore: FileStore): void {
   if (!isRestoreCommitted(fileStore)) fileStore.clearDirectory(STAGING_DIRECTORY);
 }
 
-export async function commitRestore(fileStore: FileStore, backup: InspectedBackup, onProgress: ProgressListener): Promise<void> {
+export async function commitRestore(
+  fileStore: FileStore,
+  backup: InspectedBackup,
+  onProgress: ProgressListener,
+): Promise<void> {
   try {
     await stagePhotos(fileStore, backup, onProgress);
     fileStore.writeFile(UNCOMMITTED_DATABASE_PATH, backup.databaseBytes);
@@ -49,7 +57,9 @@ export async function commitRestore(fileStore: FileStore, backup: InspectedBacku
 }
 
 /** Idempotent. It never reads the old database, which may be unreadable. */
-export async function applyRestore(dependencies: Pick<Dependencies, 'database' | 'databaseFile' | 'fileStore'>): Promise<void> {
+export async function applyRestore(
+  dependencies: Pick<Dependencies, 'database' | 'databaseFile' | 'fileStore'>,
+): Promise<void> {
   const { database, databaseFile, fileStore } = dependencies;
   fileStore.clearCache(); // First, because it frees the space of the picked file.
   databaseFile.replaceContent(await fileStore.readBytes(COMMITTED_DATABASE_PATH));

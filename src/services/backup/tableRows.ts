@@ -6,7 +6,9 @@ const EXCLUDED_TABLE_NAMES = ['pairing', 'unpair_notice', 'content_download', 'c
 
 function listTableNames(database: Database): string[] {
   return database
-    .selectRows<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'")
+    .selectRows<{ name: string }>(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
+    )
     .map(({ name }) => name)
     .filter((name) => !EXCLUDED_TABLE_NAMES.includes(name));
 }
@@ -20,7 +22,8 @@ function insertRows(database: Database, tableName: string, rows: TableRow[]): vo
   for (const row of rows) {
     const values = columnNames.map((columnName) => {
       const value = row[columnName];
-      if (value === undefined) throw new Error(`insertRows: no columnName=${columnName} in a row of tableName=${tableName}`);
+      if (value === undefined)
+        throw new Error(`insertRows: no columnName=${columnName} in a row of tableName=${tableName}`);
       return value;
     });
     database.runStatement(sql, values);
@@ -30,7 +33,10 @@ function insertRows(database: Database, tableName: string, rows: TableRow[]): vo
 export function exportTables(database: Database): RowsByTable {
   // NOT INDEXED returns the rows in rowid order, by which some lists are sorted.
   return Object.fromEntries(
-    listTableNames(database).map((name) => [name, database.selectRows<TableRow>(`SELECT * FROM "${name}" NOT INDEXED`)]),
+    listTableNames(database).map((name) => [
+      name,
+      database.selectRows<TableRow>(`SELECT * FROM "${name}" NOT INDEXED`),
+    ]),
   );
 }
 

@@ -12,7 +12,10 @@ function isIntact(database: Database): boolean {
 }
 
 /** Checks and migrates the database. One that is not `ready` is left unchanged. */
-export function openDatabase({ database, fileStore }: Pick<Dependencies, 'database' | 'fileStore'>): OpenResult {
+export function openDatabase({
+  database,
+  fileStore,
+}: Pick<Dependencies, 'database' | 'fileStore'>): OpenResult {
   try {
     if (hasPendingChange(fileStore)) return 'changePending';
     return isIntact(database) ? migrateDatabase(database) : 'unreadable';

@@ -1,5 +1,9 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { databaseStatusQueryKey, useReopenDatabase, type DatabaseStatus } from '../database/useDatabaseStatus';
+import {
+  databaseStatusQueryKey,
+  useReopenDatabase,
+  type DatabaseStatus,
+} from '../database/useDatabaseStatus';
 import { useDependencies } from '../dependencies';
 import { useSyncController } from '../sync/syncContext';
 import { applyPendingChange } from './pendingChange';

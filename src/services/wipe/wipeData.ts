@@ -15,7 +15,10 @@ export function isWipeCommitted(fileStore: FileStore): boolean {
 }
 
 /** Idempotent. It deletes the database's files, because deleted rows stay readable in the write-ahead log. */
-export function applyWipe({ databaseFile, fileStore }: Pick<Dependencies, 'databaseFile' | 'fileStore'>): void {
+export function applyWipe({
+  databaseFile,
+  fileStore,
+}: Pick<Dependencies, 'databaseFile' | 'fileStore'>): void {
   databaseFile.deleteFile();
   fileStore.clearDirectory(PHOTO_DIRECTORY);
   fileStore.clearDirectory(STAGING_DIRECTORY);

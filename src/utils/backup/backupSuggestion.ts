@@ -6,7 +6,11 @@ export const lastBackupSchema = v.object({ createdDate: isoDateSchema, receiptCo
 
 export type LastBackup = v.InferOutput<typeof lastBackupSchema>;
 
-export function shouldSuggestBackup(receiptCount: number, lastBackup: LastBackup | null, today: IsoDate): boolean {
+export function shouldSuggestBackup(
+  receiptCount: number,
+  lastBackup: LastBackup | null,
+  today: IsoDate,
+): boolean {
   if (!lastBackup) return receiptCount > 0;
   const newReceiptCount = receiptCount - lastBackup.receiptCount;
   const isOutdated = today >= addCalendarDays(lastBackup.createdDate, SUGGESTION_DAY_COUNT);

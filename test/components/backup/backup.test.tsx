@@ -4,7 +4,13 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { seedEveryRecord, seedNewerDatabase, seedUnreadableDatabase } from '../../../dev/samples/backup';
 import { createExpense } from '../../../dev/samples/support/moneyRecords';
 import { listExpenses, saveExpense } from '../../../src/services/budget/expenseRepository';
-import { advanceTime, createTestDependencies, enterText, pressButton, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  createTestDependencies,
+  enterText,
+  pressButton,
+  renderApp,
+} from '../../support/renderApp';
 
 const BACKUP_BYTES = new Uint8Array(readFileSync('test/fixtures/schema-7-format-1.zip'));
 const HOUR_MS = 60 * 60 * 1000;
@@ -45,15 +51,27 @@ describe('saving a backup', () => {
     fireEvent.press(saveButton);
     await advanceTime();
 
-    expect(shareSheet.sharedFiles).toMatchObject([{ path: 'cache/exports/Hallo-K-Town-backup-2027-01-09.zip', fileType: 'zip' }]);
+    expect(shareSheet.sharedFiles).toMatchObject([
+      { path: 'cache/exports/Hallo-K-Town-backup-2027-01-09.zip', fileType: 'zip' },
+    ]);
   });
 
-  test('shows when the last one was made', async () => {
+  test('shows when the last one was saved', async () => {
     await openRoute('/settings');
 
-    await pressButton(/No backup yet/);
+    await pressButton(/Save a backup/);
+    await pressButton('Yes, it’s saved');
 
-    expect(screen.getByText('Last made today')).toBeOnTheScreen();
+    expect(screen.getByText('Last saved today')).toBeOnTheScreen();
+  });
+
+  test('records no backup if the user did not save the file', async () => {
+    await openRoute('/settings');
+
+    await pressButton(/Save a backup/);
+    await pressButton('Not yet');
+
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
 
   test('names a full disk and records no backup', async () => {
@@ -70,8 +88,9 @@ describe('saving a backup', () => {
     await openRoute('/money?section=receipts', seedEveryRecord);
 
     await pressButton(/Your receipts are only on this phone/);
+    await pressButton('Yes, it’s saved');
 
-    expect(screen.queryByText('Save a backup')).toBeNull();
+    expect(screen.queryByText(/Save a backup|Did you save/)).toBeNull();
   });
 });
 

@@ -72,12 +72,16 @@ test.each(FIXTURE_NAMES.filter((name) => name.endsWith('.zip')))('restores %s', 
   await restoreBytes(phone, readFixture(fileName));
 
   expect(readRecords(phone.database)).toMatchObject({ ...EXPECTED_RECORDS, partner: null });
-  expect(listPhotoPaths(phone.database).filter((path) => phone.fileStore.hasFile(`documents/${path}`))).toHaveLength(3);
+  expect(
+    listPhotoPaths(phone.database).filter((path) => phone.fileStore.hasFile(`documents/${path}`)),
+  ).toHaveLength(3);
 });
 
 test('migrates a backup of the first schema', async () => {
   const phone = await createEmptyPhone();
-  const fileBytes = editBackup(readFixture('schema-7-format-1.zip'), ({ manifest }) => Object.assign(manifest, { schemaVersion: 1, photoPaths: [] }));
+  const fileBytes = editBackup(readFixture('schema-7-format-1.zip'), ({ manifest }) =>
+    Object.assign(manifest, { schemaVersion: 1, photoPaths: [] }),
+  );
 
   await restoreBytes(phone, fileBytes);
 

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { SAMPLE_PHOTO_BYTES } from '../../../dev/samples/support/samplePhoto';
-import { createBackupBytes, createEmptyPhone, createSeededPhone, editBackup, readUserData, restoreBytes } from './support/backupPhone';
+import {
+  createBackupBytes,
+  createEmptyPhone,
+  createSeededPhone,
+  editBackup,
+  readUserData,
+  restoreBytes,
+} from './support/backupPhone';
 
 let backupBytes;
 let backedUpData;
@@ -45,7 +52,11 @@ test.each([
 });
 
 test.each([
-  ['a later format', 'newerVersion', ({ manifest }) => Object.assign(manifest, { formatVersion: 99, photoPaths: null })],
+  [
+    'a later format',
+    'newerVersion',
+    ({ manifest }) => Object.assign(manifest, { formatVersion: 99, photoPaths: null }),
+  ],
   ['a later schema', 'newerVersion', ({ manifest }) => (manifest.schemaVersion += 1)],
   ['10,001 photos', 'tooLarge', ({ manifest }) => (manifest.photoPaths = Array(10_001).fill('a'))],
   ['10 MB of records', 'tooLarge', ({ records }) => (records.expenses[0].note = 'a'.repeat(10_000_000))],
@@ -86,7 +97,10 @@ test('after a change to any one byte, restores the exact data or nothing', async
     const phone = await createEmptyPhone();
     const emptyData = readUserData(phone);
 
-    const expectedData = await restoreBytes(phone, invertByte(byteIndex)).then(() => backedUpData, () => emptyData);
+    const expectedData = await restoreBytes(phone, invertByte(byteIndex)).then(
+      () => backedUpData,
+      () => emptyData,
+    );
 
     expect(readUserData(phone)).toEqual(expectedData);
   });

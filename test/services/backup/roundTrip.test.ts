@@ -10,7 +10,13 @@ import { saveTaskNotes } from '../../../src/services/checklist/checklistReposito
 import { readPairing } from '../../../src/services/pairing/pairingRepository';
 import { readProfile } from '../../../src/services/profile/profileRepository';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
-import { createBackupBytes, createEmptyPhone, createSeededPhone, readUserData, restoreBytes } from './support/backupPhone';
+import {
+  createBackupBytes,
+  createEmptyPhone,
+  createSeededPhone,
+  readUserData,
+  restoreBytes,
+} from './support/backupPhone';
 
 const ZIP_SIGNATURES = [
   [0x50, 0x4b, 1, 2],
@@ -36,7 +42,10 @@ const photoBytesArbitrary = fc
 
 const recordsArbitrary = fc.record({
   expenses: fc.array(fc.record(amountEntries)),
-  receipts: fc.array(fc.record({ ...amountEntries, photoCount: fc.nat(5), photoBytes: photoBytesArbitrary }), { maxLength: 4 }),
+  receipts: fc.array(
+    fc.record({ ...amountEntries, photoCount: fc.nat(5), photoBytes: photoBytesArbitrary }),
+    { maxLength: 4 },
+  ),
   notes: textArbitrary,
 });
 
@@ -69,7 +78,11 @@ test('keeps the order in which receipts were added', async () => {
 
   const { database } = await restoreOnNewPhone(oldPhone);
 
-  expect(listReceipts(database).slice(0, 3).map(({ id }) => id)).toEqual(['a', 'c', 'b']);
+  expect(
+    listReceipts(database)
+      .slice(0, 3)
+      .map(({ id }) => id),
+  ).toEqual(['a', 'c', 'b']);
 });
 
 test('keeps the device id, to which "Each of you" marks belong', async () => {
@@ -105,7 +118,11 @@ test('writes neither the pairing key nor a pair id to the backup', async () => {
 
   const backupText = strFromU8(await createBackupBytes(phone), true);
 
-  expect(Object.values(secretFields).map((value) => backupText.includes(value))).toEqual([false, false, false]);
+  expect(Object.values(secretFields).map((value) => backupText.includes(value))).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });
 
 test('backs up the remaining photos if one is missing', async () => {
@@ -127,7 +144,13 @@ test('includes a new table without being told about it', async () => {
 test('writes a standard ZIP', async () => {
   const entries = unzipSync(await createBackupBytes(await createSeededPhone()));
 
-  expect(Object.keys(entries)).toEqual(['hallo-k-town-backup.json', 'records.json', 'photos/0.jpg', 'photos/1.jpg', 'photos/2.jpg']);
+  expect(Object.keys(entries)).toEqual([
+    'hallo-k-town-backup.json',
+    'records.json',
+    'photos/0.jpg',
+    'photos/1.jpg',
+    'photos/2.jpg',
+  ]);
 });
 
 test('reports the progress of a restore after each photo', async () => {

@@ -18,14 +18,17 @@ test.each([
   ['a file that is no database', 'unreadable', seedUnreadableDatabase],
   ['a corrupt page', 'unreadable', overwriteSecondPage],
   ['a later schema', 'newerVersion', seedNewerDatabase],
-])('reports %s as %s and leaves the file unchanged', async (_description, expectedStatus, prepareDatabase) => {
-  const phone = await createSeededPhone();
-  prepareDatabase(phone);
-  const expectedBytes = phone.databaseFile.readContent();
+])(
+  'reports %s as %s and leaves the file unchanged',
+  async (_description, expectedStatus, prepareDatabase) => {
+    const phone = await createSeededPhone();
+    prepareDatabase(phone);
+    const expectedBytes = phone.databaseFile.readContent();
 
-  expect(openDatabase(phone)).toBe(expectedStatus);
-  expect(Buffer.compare(phone.databaseFile.readContent(), expectedBytes)).toBe(0);
-});
+    expect(openDatabase(phone)).toBe(expectedStatus);
+    expect(Buffer.compare(phone.databaseFile.readContent(), expectedBytes)).toBe(0);
+  },
+);
 
 test('reports a full disk during a migration', async () => {
   const phone = await createSeededPhone();

@@ -12,5 +12,7 @@ test('throws the full-disk error, not that of the ROLLBACK after it', async () =
 test('refuses a nested transaction', async () => {
   const database = await openMigratedDatabase();
 
-  expect(() => database.runTransaction(() => database.runTransaction(() => {}))).toThrow('within a transaction');
+  expect(() => database.runTransaction(() => database.runTransaction(() => {}))).toThrow(
+    'within a transaction',
+  );
 });

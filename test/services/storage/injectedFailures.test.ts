@@ -1,11 +1,29 @@
 import { discardUncommittedRestore } from '../../../src/services/backup/stagedRestore';
-import { migrateDatabase, MIGRATIONS, readSchemaVersion } from '../../../src/services/database/migrateDatabase';
+import {
+  migrateDatabase,
+  MIGRATIONS,
+  readSchemaVersion,
+} from '../../../src/services/database/migrateDatabase';
 import { openDatabase } from '../../../src/services/database/openDatabase';
 import { reconcilePairing } from '../../../src/services/pairing/pairingLifecycle';
 import { commitWipe } from '../../../src/services/wipe/wipeData';
-import { applyChange, createBackupBytes, createEmptyPhone, createSeededPhone, readUserData, restoreBytes } from '../backup/support/backupPhone';
+import {
+  applyChange,
+  createBackupBytes,
+  createEmptyPhone,
+  createSeededPhone,
+  readUserData,
+  restoreBytes,
+} from '../backup/support/backupPhone';
 
-const STORE_NAMES = ['database', 'databaseFile', 'fileStore', 'homeScreenWidget', 'notificationScheduler', 'secretStore'];
+const STORE_NAMES = [
+  'database',
+  'databaseFile',
+  'fileStore',
+  'homeScreenWidget',
+  'notificationScheduler',
+  'secretStore',
+];
 
 /** A step is one call to a store. After a crash no later step runs either, including those of error handlers. */
 const FAILURE_MODES = [
@@ -62,56 +80,68 @@ async function readStateAfterLaunch(phone) {
   return { status, data: readUserData(phone), secretKeys: [...phone.secretStore.secrets.keys()] };
 }
 
-test.each(FAILURE_MODES)('%s at any step of a restore leaves the old state or the new one', async (_name, shouldFail) => {
-  const oldPhone = await createSeededPhone();
-  const sourcePhone = await createSeededPhone();
-  const backupBytes = await createBackupBytes(sourcePhone);
+test.each(FAILURE_MODES)(
+  '%s at any step of a restore leaves the old state or the new one',
+  async (_name, shouldFail) => {
+    const oldPhone = await createSeededPhone();
+    const sourcePhone = await createSeededPhone();
+    const backupBytes = await createBackupBytes(sourcePhone);
 
-  const outcomes = await listOutcomes(shouldFail, {
-    createPhone: () => copyPhone(oldPhone),
-    runOperation: (phone) => restoreBytes(phone, backupBytes),
-    readOutcome: readStateAfterLaunch,
-  });
+    const outcomes = await listOutcomes(shouldFail, {
+      createPhone: () => copyPhone(oldPhone),
+      runOperation: (phone) => restoreBytes(phone, backupBytes),
+      readOutcome: readStateAfterLaunch,
+    });
 
-  expect(outcomes).toEqual([
-    { status: 'ready', data: readUserData(oldPhone), secretKeys: ['pairingSecret'] },
-    { status: 'ready', data: readUserData(sourcePhone), secretKeys: ['pendingUnpairs'] },
-  ]);
-});
+    expect(outcomes).toEqual([
+      { status: 'ready', data: readUserData(oldPhone), secretKeys: ['pairingSecret'] },
+      { status: 'ready', data: readUserData(sourcePhone), secretKeys: ['pendingUnpairs'] },
+    ]);
+  },
+);
 
-test.each(FAILURE_MODES)('%s at any step of a wipe leaves the old state or an empty one', async (_name, shouldFail) => {
-  const oldPhone = await createSeededPhone();
+test.each(FAILURE_MODES)(
+  '%s at any step of a wipe leaves the old state or an empty one',
+  async (_name, shouldFail) => {
+    const oldPhone = await createSeededPhone();
 
-  const outcomes = await listOutcomes(shouldFail, {
-    createPhone: () => copyPhone(oldPhone),
-    async runOperation(phone) {
-      commitWipe(phone.fileStore);
-      await applyChange(phone);
-    },
-    readOutcome: readStateAfterLaunch,
-  });
+    const outcomes = await listOutcomes(shouldFail, {
+      createPhone: () => copyPhone(oldPhone),
+      async runOperation(phone) {
+        commitWipe(phone.fileStore);
+        await applyChange(phone);
+      },
+      readOutcome: readStateAfterLaunch,
+    });
 
-  expect(outcomes).toEqual([
-    { status: 'ready', data: readUserData(oldPhone), secretKeys: ['pairingSecret'] },
-    { status: 'ready', data: readUserData(await createEmptyPhone()), secretKeys: ['pendingUnpairs'] },
-  ]);
-});
+    expect(outcomes).toEqual([
+      { status: 'ready', data: readUserData(oldPhone), secretKeys: ['pairingSecret'] },
+      { status: 'ready', data: readUserData(await createEmptyPhone()), secretKeys: ['pendingUnpairs'] },
+    ]);
+  },
+);
 
-test.each(FAILURE_MODES)('%s at any step of a migration leaves the old schema or the new one', async (_name, shouldFail) => {
-  const oldPhone = await createEmptyPhone();
-  oldPhone.databaseFile.deleteFile();
-  migrateDatabase(oldPhone.database, MIGRATIONS.slice(0, 1));
-  const readSchema = ({ database }) => [readSchemaVersion(database), database.selectRows('SELECT sql FROM sqlite_schema')];
+test.each(FAILURE_MODES)(
+  '%s at any step of a migration leaves the old schema or the new one',
+  async (_name, shouldFail) => {
+    const oldPhone = await createEmptyPhone();
+    oldPhone.databaseFile.deleteFile();
+    migrateDatabase(oldPhone.database, MIGRATIONS.slice(0, 1));
+    const readSchema = ({ database }) => [
+      readSchemaVersion(database),
+      database.selectRows('SELECT sql FROM sqlite_schema'),
+    ];
 
-  const outcomes = await listOutcomes(shouldFail, {
-    createPhone: () => copyPhone(oldPhone),
-    runOperation: async (phone) => openDatabase(phone),
-    readOutcome(phone) {
-      // Discards an open transaction, as the end of a process does. The savepoint ensures that there is one.
-      phone.database.executeScript('SAVEPOINT crash; ROLLBACK');
-      return readSchema(phone);
-    },
-  });
+    const outcomes = await listOutcomes(shouldFail, {
+      createPhone: () => copyPhone(oldPhone),
+      runOperation: async (phone) => openDatabase(phone),
+      readOutcome(phone) {
+        // Discards an open transaction, as the end of a process does. The savepoint ensures that there is one.
+        phone.database.executeScript('SAVEPOINT crash; ROLLBACK');
+        return readSchema(phone);
+      },
+    });
 
-  expect(outcomes).toEqual([readSchema(oldPhone), readSchema(await createEmptyPhone())]);
-});
+    expect(outcomes).toEqual([readSchema(oldPhone), readSchema(await createEmptyPhone())]);
+  },
+);

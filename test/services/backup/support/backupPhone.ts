@@ -51,7 +51,9 @@ export function readUserData({ database, fileStore }) {
   const documents = [...fileStore.files].filter(([path]) => path.startsWith('documents/'));
   return {
     tables: { ...otherTables, preferences: preferences.filter(({ key }) => key !== 'lastBackup') },
-    documents: Object.fromEntries(documents.map(([path, bytes]) => [path, Buffer.from(bytes).toString('base64')])),
+    documents: Object.fromEntries(
+      documents.map(([path, bytes]) => [path, Buffer.from(bytes).toString('base64')]),
+    ),
   };
 }
 
