@@ -14,7 +14,7 @@ test.afterEach(() => relay.stopRelay());
 test('downloads a newer bundle from the relay and keeps it after a restart', async ({ page }) => {
   await openPreview(page, `/settings?relay=${relay.url}`, { samples: ['seedIncomingFamily'] });
   await clickButton(page, /Check for updates/);
-  await page.getByText('Updated.').waitFor();
+  await page.getByText('Version 9000').waitFor();
 
   await openPreview(page, '/settings');
 

@@ -13,7 +13,10 @@ const STATES = {
     () => void (globalThis.fakes.contentClient.response = { status: 'unreachable' }),
   ],
   failed: ['didn’t work', () => void (globalThis.fakes.contentClient.response = { status: 'failed' })],
-  incompatible: ['app update', () => globalThis.fakes.contentClient.publishBundle({ podcasts: [] })],
+  incompatible: [
+    'app update',
+    () => globalThis.fakes.contentClient.publishBundle({ version: 9000, podcasts: [] }),
+  ],
   // Last, because this request never finishes.
   checking: ['Checking…', () => void (globalThis.fakes.contentClient.response = new Promise(() => {}))],
 };

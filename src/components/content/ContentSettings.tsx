@@ -49,6 +49,7 @@ export function ContentSettings(): ReactNode {
       <RowGroup>
         <ListRow
           icon={BookOpen}
+          tone="neutral"
           title="Tasks, guides and places"
           subtitle={joinDetails([
             `Version ${version}`,
@@ -59,7 +60,7 @@ export function ContentSettings(): ReactNode {
           icon={RefreshCw}
           title="Check for updates"
           subtitle={refresh.isPending ? 'Checking…' : lastCheckText}
-          trailing={refresh.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
+          trailing={refresh.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
           onPress={checkForUpdates}
         />
       </RowGroup>
