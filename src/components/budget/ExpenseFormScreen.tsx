@@ -17,21 +17,15 @@ import {
 } from '../../utils/budget/expenseDraft';
 import { listFieldErrors } from '../../utils/money/fieldSchemas';
 import { AmountFields } from '../money/AmountFields';
-import { ChoiceField } from '../ui/form/ChoiceField';
+import { TileChoiceField } from '../money/TileChoiceField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { TextField } from '../ui/form/TextField';
 import { useSheetForm } from '../ui/form/useSheetForm';
 import { IconButton } from '../ui/IconButton';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
-import { createOptions } from '../ui/options';
 import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
-
-const CATEGORY_OPTIONS = createOptions(CATEGORY_LABELS).map((option) => ({
-  ...option,
-  icon: CATEGORY_APPEARANCE[option.value].icon,
-}));
 
 function ExpenseForm({
   expense,
@@ -77,7 +71,12 @@ function ExpenseForm({
         currencyProps={form.getControlProps('currency')}
         autoFocus={!expense}
       />
-      <ChoiceField label="Category" options={CATEGORY_OPTIONS} {...form.getControlProps('category')} />
+      <TileChoiceField
+        label="Category"
+        optionLabels={CATEGORY_LABELS}
+        appearance={CATEGORY_APPEARANCE}
+        {...form.getControlProps('category')}
+      />
       <PickerField mode="date" label="Date" {...form.getControlProps('date')} />
       <TextField label="Note" placeholder="Optional" {...form.getControlProps('note')} />
     </FormSheet>

@@ -6,7 +6,9 @@ import { describeClaimAmount } from '../../utils/claims/describeClaim';
 import { AppText } from '../ui/AppText';
 import { ClaimStatusBadge } from './ClaimStatusBadge';
 
-export function ClaimHeadline({ claim, label }: { claim: Claim; label: string }): ReactNode {
+type ClaimHeadlineProps = { claim: Claim; label: string; trailing?: ReactNode };
+
+export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): ReactNode {
   const { amount, caption, euroNote } = describeClaimAmount(claim);
   return (
     <View>
@@ -16,13 +18,16 @@ export function ClaimHeadline({ claim, label }: { claim: Claim; label: string })
         </AppText>
         <ClaimStatusBadge period={claim} />
       </View>
-      <View style={styles.row}>
-        <AppText variant="figure" style={styles.text}>
-          {amount}
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {caption}
-        </AppText>
+      <View style={styles.amountLine}>
+        <View style={[styles.row, styles.amount]}>
+          <AppText variant="figure" style={styles.text}>
+            {amount}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {caption}
+          </AppText>
+        </View>
+        {trailing}
       </View>
       {euroNote !== null && (
         <AppText variant="secondary" color="textMuted">
@@ -36,5 +41,7 @@ export function ClaimHeadline({ claim, label }: { claim: Claim; label: string })
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   labelRow: { alignItems: 'center', justifyContent: 'space-between' },
+  amountLine: { flexDirection: 'row', alignItems: 'center' },
+  amount: { flex: 1 },
   text: { flexShrink: 1 },
 });

@@ -5,20 +5,13 @@ import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useClaimPeriods } from '../../services/claims/claimQueries';
 import { buildClaim, type ClaimContext } from '../../utils/claims/buildClaim';
 import { listClaimNotices } from '../../utils/claims/claimNotices';
-import { selectFeaturedPeriod, type ClaimPeriod } from '../../utils/claims/claimPeriods';
-import { listBarRows, selectCurrentRow } from '../../utils/claims/dayBars';
-import { formatClaimTitle, formatDateRange, getClaimRoute } from '../../utils/claims/describeClaim';
-import { FLAT_MEALS_NOTE } from '../../utils/claims/explainClaim';
+import { selectFeaturedPeriod } from '../../utils/claims/claimPeriods';
 import { findRunningStay } from '../../utils/claims/stay';
 import { DEFAULT_ALLOWANCES } from '../../utils/claims/stayDraft';
 import { listStayNotices } from '../../utils/claims/stayNotices';
-import { joinDetails } from '../../utils/text/joinDetails';
-import { AppText } from '../ui/AppText';
-import { Card, RowGroup } from '../ui/Card';
+import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
-import { ClaimHeadline } from './ClaimHeadline';
-import { DayChart } from './DayChart';
+import { FeaturedClaimCard } from './FeaturedClaimCard';
 import { NoticeBanners } from './NoticeBanners';
 import { ReadyClaimRow } from './ReadyClaimRow';
 
@@ -36,29 +29,6 @@ function AddStayPrompt(): ReactNode {
   );
 }
 
-function FeaturedClaim({ context, period }: { context: ClaimContext; period: ClaimPeriod }): ReactNode {
-  const claim = buildClaim(context, period);
-  return (
-    <>
-      <Touchable onPress={() => router.navigate(getClaimRoute(claim))}>
-        <Card>
-          <ClaimHeadline
-            claim={claim}
-            label={joinDetails([formatClaimTitle(claim), formatDateRange(claim)])}
-          />
-          <DayChart rows={selectCurrentRow(listBarRows(claim.days), context.today)} />
-          {claim.stay.allowance === 'tla' && (
-            <AppText variant="secondary" color="textMuted">
-              {FLAT_MEALS_NOTE}
-            </AppText>
-          )}
-        </Card>
-      </Touchable>
-      <NoticeBanners notices={listClaimNotices(claim)} />
-    </>
-  );
-}
-
 /** The top of the receipt log: the current claim and whatever the user should do next. */
 export function ClaimOverview({ context }: { context: ClaimContext }): ReactNode {
   const periods = useClaimPeriods();
@@ -66,24 +36,31 @@ export function ClaimOverview({ context }: { context: ClaimContext }): ReactNode
   if (stays.length === 0) return <AddStayPrompt />;
 
   const featuredPeriod = selectFeaturedPeriod(periods, today);
+  const featuredClaim = featuredPeriod && buildClaim(context, featuredPeriod);
   const currentStay = findRunningStay(stays, today) ?? featuredPeriod?.stay;
+  const readyPeriods = periods.filter(({ status }) => status === 'ready');
   const hasAllowance = stays.some(({ allowance }) => allowance !== 'none');
+  const staysAction = {
+    label: hasAllowance ? 'Stays and claims' : 'Stays and reports',
+    onPress: () => router.navigate('/stays'),
+  };
   return (
     <>
-      {featuredPeriod && <FeaturedClaim context={context} period={featuredPeriod} />}
+      {featuredClaim && <FeaturedClaimCard claim={featuredClaim} staysAction={staysAction} />}
       {currentStay && <NoticeBanners notices={listStayNotices(rules, currentStay, today)} />}
+      {featuredClaim && <NoticeBanners notices={listClaimNotices(featuredClaim)} />}
       <RowGroup>
-        {periods
-          .filter(({ status }) => status === 'ready')
-          .map((period) => (
-            <ReadyClaimRow key={period.startDate} period={period} />
-          ))}
-        <ListRow
-          icon={Hotel}
-          tone="neutral"
-          title={hasAllowance ? 'Stays and claims' : 'Stays and reports'}
-          onPress={() => router.navigate('/stays')}
-        />
+        {readyPeriods.map((period) => (
+          <ReadyClaimRow key={period.startDate} period={period} />
+        ))}
+        {!featuredClaim && (
+          <ListRow
+            icon={Hotel}
+            title={staysAction.label}
+            subtitle="Everything is paid"
+            onPress={staysAction.onPress}
+          />
+        )}
       </RowGroup>
     </>
   );

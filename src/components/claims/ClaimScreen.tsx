@@ -18,7 +18,7 @@ import {
   formatClaimFileStem,
   formatClaimTitle,
   formatDateRange,
-  getClaimRoute,
+  getCalculationRoute,
 } from '../../utils/claims/describeClaim';
 import { findExclusionNote } from '../../utils/claims/explainClaim';
 import type { FilingStatus } from '../../utils/claims/stay';
@@ -105,7 +105,7 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactNode {
         <ListRow
           icon={Calculator}
           title="How it’s calculated"
-          onPress={() => router.navigate(`${getClaimRoute(claim)}/calculation`)}
+          onPress={() => router.navigate(getCalculationRoute(claim))}
         />
         {claim.entries.length > 0 && (
           <ListRow

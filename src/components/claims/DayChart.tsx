@@ -68,11 +68,12 @@ export function DayChartLegend({ rows }: DayChartProps): ReactNode {
     { label: 'Over the ceiling', style: styles.excess, isUsed: bars.some((bar) => bar.excessFraction > 0) },
     { label: 'No lodging', style: styles.missing, isUsed: bars.some(({ day }) => day.isLodgingMissing) },
   ].filter(({ isUsed }) => isUsed);
+  if (legendItems.length < 2) return null;
   return (
     <View aria-hidden style={styles.legend}>
       {legendItems.map(({ label, style }) => (
         <View key={label} style={styles.legendItem}>
-          <View style={[styles.bar, styles.swatch, style]} />
+          <View style={[styles.swatch, style]} />
           <AppText variant="secondary" color="textMuted">
             {label}
           </AppText>
@@ -85,7 +86,7 @@ export function DayChartLegend({ rows }: DayChartProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs / 2 },
   column: { width: `${100 / BARS_PER_ROW}%`, gap: spacing.xs, paddingHorizontal: spacing.xs / 2 },
-  bar: { borderRadius: radii.bar, overflow: 'hidden' },
+  bar: { borderRadius: radii.badge, overflow: 'hidden' },
   spent: { backgroundColor: colors.primary },
   empty: { backgroundColor: colors.surfaceMuted },
   excess: { backgroundColor: colors.accent },
@@ -93,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  swatch: { width: spacing.md, height: spacing.md },
+  swatch: { width: spacing.md, height: spacing.md, borderRadius: radii.bar },
 }));

@@ -15,21 +15,15 @@ import { describeNights } from '../../utils/receipts/describeReceipt';
 import { RECEIPT_KIND_LABELS, type Receipt } from '../../utils/receipts/receipt';
 import { createReceiptSchema, type ReceiptDraft } from '../../utils/receipts/receiptDraft';
 import { AmountFields } from '../money/AmountFields';
-import { ChoiceField } from '../ui/form/ChoiceField';
+import { TileChoiceField } from '../money/TileChoiceField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { TextField } from '../ui/form/TextField';
 import { useSheetForm, type FormErrors } from '../ui/form/useSheetForm';
 import { IconButton } from '../ui/IconButton';
-import { createOptions } from '../ui/options';
 import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
 import { KIND_APPEARANCE } from './kindAppearance';
 import { PhotoField } from './PhotoField';
-
-const KIND_OPTIONS = createOptions(RECEIPT_KIND_LABELS).map((option) => ({
-  ...option,
-  icon: KIND_APPEARANCE[option.value].icon,
-}));
 
 /** Edits `receipt`, or adds one if it is omitted. */
 export function ReceiptForm({
@@ -89,7 +83,12 @@ export function ReceiptForm({
         currencyProps={form.getControlProps('currency')}
         autoFocus={!receipt}
       />
-      <ChoiceField label="What for?" options={KIND_OPTIONS} {...form.getControlProps('kind')} />
+      <TileChoiceField
+        label="What for?"
+        optionLabels={RECEIPT_KIND_LABELS}
+        appearance={KIND_APPEARANCE}
+        {...form.getControlProps('kind')}
+      />
       <PickerField mode="date" label={isLodging ? 'First night' : 'Date'} {...form.getControlProps('date')} />
       {isLodging && (
         <TextField

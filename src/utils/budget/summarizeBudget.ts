@@ -5,7 +5,7 @@ import type { Expense, ExpenseCategory } from './expense';
 
 /** Integer cents per currency; null where no cap is set. */
 export type SpendingCaps = Record<Currency, number | null>;
-export type CategoryTotal = { category: ExpenseCategory; totalCents: number };
+type CategoryTotal = { category: ExpenseCategory; totalCents: number };
 export type CurrencySummary = {
   currency: Currency;
   totalCents: number;

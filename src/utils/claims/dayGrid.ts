@@ -14,10 +14,11 @@ function createKindColumn(days: ClaimDay[], kind: ReceiptKind, receipts: Receipt
   const formatEntry = ({ amountCents, currency, receipt }: ReceiptEntry): string =>
     `${formatMoney(amountCents, currency)} #${receipts.indexOf(receipt) + 1}`;
   const entriesByDay = days.map(({ entries }) => entries.filter(({ receipt }) => receipt.kind === kind));
+  const allEntries = entriesByDay.flat();
   return {
     title: RECEIPT_KIND_LABELS[kind],
     cells: entriesByDay.map((entries) => entries.map(formatEntry).join('\n')),
-    total: formatTotals(sumByCurrency(entriesByDay.flat())),
+    total: allEntries.length === 0 ? '' : formatTotals(sumByCurrency(allEntries)),
   };
 }
 

@@ -59,6 +59,10 @@ export function getClaimRoute({ stay, claimNumber }: ClaimPeriod): string {
   return `/stays/${stay.id}/${claimNumber}`;
 }
 
+export function getCalculationRoute(period: ClaimPeriod): string {
+  return `${getClaimRoute(period)}/calculation`;
+}
+
 /** "Night 24 of 30" */
 export function describeStayProgress(stay: Stay, today: IsoDate): string {
   const dayText = `${ALLOWANCE_TERMS[stay.allowance].dayLabel} ${getDayNumber(stay, today)}`;

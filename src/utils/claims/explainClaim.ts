@@ -18,7 +18,7 @@ const METHOD_DESCRIPTIONS: Record<Allowance, string> = {
   none: 'Each day adds up its receipts.',
 };
 
-export const FLAT_MEALS_NOTE = 'TLA pays meals at a flat rate, so meal receipts don’t raise it.';
+export const FLAT_MEALS_NOTE = 'Meals are flat-rate: meal receipts don’t raise it.';
 
 /** Names the logged receipts that the estimate leaves out, if there can be any. */
 export function findExclusionNote({ stay, checkOutDay }: Claim): string | null {
@@ -53,7 +53,7 @@ function listAllowanceLines(
   const shareTerms = estimate.sharePercents.map((percent) => `${percent}%`).join(' + ');
   const shareLine = {
     label: 'Share of the per diem',
-    formula: `${shareTerms} for ${describeOccupants(occupants)}`,
+    formula: `${describeOccupants(occupants)}: ${shareTerms}`,
     result: share,
   };
   const lodgingRate = formatDollars(estimate.lodgingRateCents);

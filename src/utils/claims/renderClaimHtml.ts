@@ -19,13 +19,14 @@ const CLAIM_CSS = `${PAGE_CSS}
   body { font: 9pt/1.35 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: break-word; }
   h1 { margin: 0 0 1mm; font-size: 18pt; }
   h2 { margin: 5mm 0 1.5mm; font-size: 11pt; page-break-after: avoid; }
-  p { margin: 0 0 1mm; }
+  h3 { margin: 1.5mm 0 0.5mm; font-size: 9pt; page-break-after: avoid; }
+  p { margin: 0 0 0.5mm; }
   .name { margin-top: 4mm; }
   .amount { margin: 4mm 0 1mm; font-size: 14pt; font-weight: bold; }
   .footnote { margin-top: 1.5mm; font-size: 7.5pt; color: #444; }
   table { width: 100%; margin-top: 3mm; border-collapse: collapse; font-size: 7pt; }
   table.tla { font-size: 9pt; }
-  th, td { padding: 0.9mm 0.7mm; border-bottom: 0.2mm solid #bbb; text-align: right; vertical-align: top; white-space: pre-line; }
+  th, td { padding: 0.6mm 0.7mm; border-bottom: 0.2mm solid #bbb; text-align: right; vertical-align: top; white-space: pre-line; }
   tr > :nth-child(-n + 2) { text-align: left; white-space: nowrap; }
   tr { page-break-inside: avoid; }
   th { border-bottom: 0.4mm solid #000; }
@@ -82,10 +83,10 @@ function renderDayGrid(claim: Claim): string {
 }
 
 function renderCalculation(rules: AllowanceRules, claim: Claim): string {
-  const paragraphs = listCalculationSteps(rules, claim).map((step) => {
-    const lineTexts = step.lines.map(({ label, formula, result }) => `${label}: ${formula} = ${result}`);
-    return renderText('p', joinDetails([formatDateRange(step), ...lineTexts]));
-  });
+  const paragraphs = listCalculationSteps(rules, claim).flatMap((step) => [
+    renderText('h3', formatDateRange(step)),
+    ...step.lines.map(({ label, formula, result }) => renderText('p', `${label} · ${formula} = ${result}`)),
+  ]);
   if (paragraphs.length === 0) return '';
   return [
     renderText('h2', 'How it was calculated'),

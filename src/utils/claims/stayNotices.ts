@@ -34,7 +34,7 @@ function findLimitNotice(rules: AllowanceRules, stay: Stay, todayNumber: number)
   return {
     kind: 'extensionDue',
     title: `Your last covered ${dayNoun} is ${formatMediumDate(getDayDate(stay, dayLimit))}.`,
-    message: `Need longer? Ask ${APPROVING_OFFICES[allowance]} for an extension now.`,
+    message: `Need an extension? Ask ${APPROVING_OFFICES[allowance]} now.`,
     action,
   };
 }

@@ -11,10 +11,10 @@ import type { ReceiptEntry } from './receiptEntries';
 function describePhotos(photoCount: number, isPhotoMissing: boolean): string | null {
   if (isPhotoMissing) return 'Photo missing';
   if (photoCount === 0) return null;
-  return photoCount === 1 ? 'Photo' : `${photoCount} photos`;
+  return photoCount === 1 ? 'Photo attached' : `${photoCount} photos`;
 }
 
-/** "Ramstein Inn · 2 of 10 nights · Photo" */
+/** "Ramstein Inn · 2 of 10 nights · Photo attached" */
 export function describeEntry({ receipt, nightIndex }: ReceiptEntry, isPhotoMissing: boolean): string {
   const { note, nightCount, photoPaths } = receipt;
   return joinDetails([

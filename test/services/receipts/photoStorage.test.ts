@@ -1,7 +1,15 @@
+import { mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
-import { deleteOrphanPhotos, getPhotoFilePath } from '../../../src/services/receipts/photoStorage';
+import {
+  deleteOrphanPhotos,
+  getPhotoFilePath,
+  hasMissingPhoto,
+} from '../../../src/services/receipts/photoStorage';
 import { deleteReceiptWithPhotos, restoreReceipt } from '../../../src/services/receipts/receiptDeletion';
 import { listReceipts } from '../../../src/services/receipts/receiptRepository';
+import { createNodeFileStore } from '../../benchmarks/support/nodeFileStore';
 import { createStorageDependencies, rejectDatabaseWrites } from '../../support/testDatabase';
 
 let dependencies;
@@ -51,4 +59,19 @@ test('deletes only the photos that no receipt refers to', () => {
   deleteOrphanPhotos(dependencies);
 
   expect([...dependencies.fileStore.files.keys()]).toEqual([`documents/${photoPaths[0]}`]);
+});
+
+test('finds a photo after an update moves the documents directory', () => {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'photo-storage-'));
+  const [oldDirectory, newDirectory] = ['old', 'new'].map((name) => path.join(rootDirectory, name));
+  seedReceipt({ ...dependencies, fileStore: createNodeFileStore(oldDirectory) }, { photoCount: 1 });
+
+  renameSync(oldDirectory, newDirectory);
+  const isMissing = hasMissingPhoto(
+    createNodeFileStore(newDirectory),
+    listReceipts(dependencies.database)[0],
+  );
+  rmSync(rootDirectory, { recursive: true });
+
+  expect(isMissing).toBe(false);
 });
