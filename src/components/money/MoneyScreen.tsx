@@ -38,7 +38,7 @@ export function MoneyScreen({ section }: { section: MoneySection }): ReactNode {
   const budgetItems = useBudgetItems();
   const receipts = useReceiptsQuery();
   const stays = useStaysQuery();
-  const { progressPercent, startExport } = useFileExport();
+  const { progressPercent, failureDialog, startExport } = useFileExport();
   const { List, Empty, addLabel, addRoute } = SECTIONS[section];
   const hasRecords = (section === 'budget' ? budgetItems : receipts).length > 0;
   const hasList = hasRecords || (section === 'receipts' && stays.length > 0);
@@ -76,6 +76,7 @@ export function MoneyScreen({ section }: { section: MoneySection }): ReactNode {
       floatingAction={progressPercent === null ? addButton : <ExportProgress percent={progressPercent} />}
     >
       {hasList ? <List /> : <Empty />}
+      {failureDialog}
     </Screen>
   );
 }

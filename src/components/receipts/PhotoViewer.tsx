@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
-import { Image, Modal, ScrollView, View } from 'react-native';
+import { Image, Modal, ScrollView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';

@@ -18,7 +18,7 @@ const METHOD_DESCRIPTIONS: Record<Allowance, string> = {
   none: 'Each day adds up its receipts.',
 };
 
-export const FLAT_MEALS_NOTE = 'Meals are flat-rate: meal receipts don’t raise it.';
+export const FLAT_MEALS_NOTE = 'Meals are flat-rate: meal receipts don’t raise TLA.';
 
 /** Names the logged receipts that the estimate leaves out, if there can be any. */
 export function findExclusionNote({ stay, checkOutDay }: Claim): string | null {
@@ -45,7 +45,7 @@ export function explainMethod({ allowance }: Stay): string {
 
 function listAllowanceLines(
   rules: AllowanceRules,
-  { allowance, occupants }: Stay,
+  { allowance, occupants, hasKitchen }: Stay,
   { estimate }: ClaimDay,
 ): CalculationLine[] {
   if (!estimate) return [];
@@ -69,15 +69,15 @@ function listAllowanceLines(
       },
     ];
   }
-  const kitchenFactor = estimate.isMealsRateHalved
+  const kitchenText = estimate.isMealsRateHalved
     ? `, then ${rules.tla.kitchenMealsPercent}% for the kitchen`
-    : '';
+    : ', in full on the first and last day';
   return [
     shareLine,
     { label: 'Lodging ceiling', formula: `${share} of ${lodgingRate}`, result: ceiling },
     {
       label: 'Flat-rate meals',
-      formula: `${share} of ${mealsRate}${kitchenFactor}`,
+      formula: `${share} of ${mealsRate}${hasKitchen ? kitchenText : ''}`,
       result: formatDollars(estimate.flatMealsCents),
     },
   ];

@@ -93,7 +93,7 @@ describe('a claim', () => {
   test('says that meal receipts do not raise TLA', async () => {
     await openRoute(FIRST_CLAIM_ROUTE);
 
-    expect(screen.getByText(/meal receipts don’t raise it/)).toBeOnTheScreen();
+    expect(screen.getByText(/meal receipts don’t raise TLA/)).toBeOnTheScreen();
   });
 
   test('shows its calculation after one tap', async () => {
