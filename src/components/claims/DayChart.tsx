@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   column: { width: `${100 / BARS_PER_ROW}%`, gap: spacing.xs, paddingHorizontal: spacing.xs / 2 },
   bar: { borderRadius: radii.badge, overflow: 'hidden' },
   spent: { backgroundColor: colors.primary },
-  empty: { backgroundColor: colors.surfaceMuted },
+  empty: { backgroundColor: colors.border },
   excess: { backgroundColor: colors.accent },
   ceilingLine: { borderBottomWidth: 2, borderColor: colors.surface },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },

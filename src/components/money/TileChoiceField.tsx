@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useDependencies } from '../../services/dependencies';
 import type { ExportedFile, ExportResult } from '../../services/files/exportResult';
-import type { ProgressListener } from '../../services/files/progress';
+import { yieldToEventLoop, type ProgressListener } from '../../services/files/progress';
 import { formatCount } from '../../utils/text/formatCount';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -38,6 +38,7 @@ export function useFileExport(): FileExport {
     isRunningRef.current = true;
     setFailure(null);
     setProgressPercent(0);
+    await yieldToEventLoop(); // Shows the progress and closes the dialog before the share sheet can open.
     try {
       const result = await writeExport((fraction) => setProgressPercent(Math.round(fraction * 100)));
       if (result === 'tooManyPhotos')
