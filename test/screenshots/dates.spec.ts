@@ -17,9 +17,9 @@ test('dates: agenda and appointment', async ({ page }) => {
   await captureScreen(page, 'dates-deleted');
 });
 
-test('dates: overdue', async ({ page }) => {
-  await openPreview(page, '/dates', { samples: ['seedArrivedCivilian'] });
-  await captureScreen(page, 'dates-overdue');
+test('dates: overdue deadline, claims and letters', async ({ page }) => {
+  await openPreview(page, '/dates', { samples: ['seedArrivedCivilian', 'seedTqsaStay', 'seedLetters'] });
+  await captureScreen(page, 'dates-overdue', { isFullLength: true });
 });
 
 test('dates: empty state and form', async ({ page }) => {

@@ -50,7 +50,7 @@ export function AppointmentFormScreen({
   const appointmentTime = resolveDraftTime(form.values, household, clock);
 
   return (
-    <FormSheet form={form} title={appointment ? 'Edit appointment' : 'New appointment'}>
+    <FormSheet form={form} title={appointment ? 'Edit details' : 'Add to Dates'}>
       <TextField
         label="Title"
         placeholder="Housing briefing"

@@ -54,7 +54,7 @@ export function ReminderSettings(): ReactNode {
         )}
         <SwitchRow
           icon={AlarmClock}
-          title="Deadline reminders"
+          title="Deadline alerts"
           subtitle="For tasks, claims and letters"
           value={areDeadlineRemindersOn}
           onChange={setDeadlineReminders}

@@ -95,7 +95,7 @@ export function listClaimCandidates(
     route,
     trigger: createDateTrigger(date, context),
     isFromUserInput: false,
-    formatText: () => ({ title, body: 'This claim is ready to file. Check your receipts and hand it in.' }),
+    formatText: () => ({ title, body: 'Check your receipts and hand it in.' }),
   }));
 }
 

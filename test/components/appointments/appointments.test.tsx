@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { strFromU8 } from 'fflate';
 import content from '../../../src/config/contentBundle.json';
 import { listAppointments, saveAppointment } from '../../../src/services/appointments/appointmentRepository';
@@ -177,6 +177,28 @@ describe('an appointment', () => {
     await openRoute('/dates/unknown');
 
     expect(screen.getByText('We couldn’t find that appointment')).toBeOnTheScreen();
+  });
+});
+
+describe('an event', () => {
+  const eventRoute = '/events/mainz-rosenmontag-parade-2027-02-08';
+
+  test('is saved once, in German time, after a double tap', async () => {
+    const { database } = await openRoute(eventRoute, { timeZoneName: 'America/Chicago' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save to Dates' }));
+    await pressButton('Save to Dates');
+
+    expect(listAppointments(database)).toMatchObject([{ date: '2027-02-08', time: '11:11', timeZone: 'germany' }]);
+  });
+
+  test('opens its appointment once it is saved', async () => {
+    await openRoute(eventRoute);
+    await pressButton('Save to Dates');
+
+    await pressButton('Saved to Dates');
+
+    expect(screen.getByText('Reminder 1 day before')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { seedDeniedNotifications, seedGrantedNotifications } from '../../../dev/samples/appointments';
+import { seedLetters } from '../../../dev/samples/letters';
+import { seedTlaStay } from '../../../dev/samples/money';
 import { saveAppointment } from '../../../src/services/appointments/appointmentRepository';
 import { saveInputDate } from '../../../src/services/checklist/checklistRepository';
 import { BERLIN, createAppointment, listWallClockTimes } from '../../support/dateFixtures';
+import { advanceSyncCycle, joinPartnerByQr } from '../../support/pairRenderedApp';
 import {
   advanceTime,
   createTestDependencies,
@@ -94,6 +97,33 @@ test.each(['appointment', 'daily'])(
   },
 );
 
+test.each([
+  ['claim', seedTlaStay, /^\/stays\//],
+  ['letter', seedLetters, /^\/letters\//],
+])('a stored %s gets a reminder that opens it', async (_recordName, seedRecord, expected) => {
+  await seedPhone();
+  seedRecord(dependencies);
+
+  await startApp();
+
+  const routes = dependencies.notificationScheduler.pendingReminders.map(({ route }) => route);
+  expect(routes).toContainEqual(expect.stringMatching(expected));
+});
+
+test('the widget drops a task that the partner has finished', async () => {
+  dependencies = await createTestDependencies();
+  await renderApp(dependencies, '/join');
+  const partner = await joinPartnerByQr(dependencies);
+  await waitForPublication();
+  const [task] = dependencies.homeScreenWidget.getVisibleContent().tasks;
+
+  partner.completeTask(task.url.split('/').at(-1));
+  await advanceSyncCycle();
+  await waitForPublication();
+
+  expect(dependencies.homeScreenWidget.getVisibleContent().tasks).not.toContainEqual(task);
+});
+
 test('a scheduling failure is reported', async () => {
   await seedPhone();
   jest
@@ -174,7 +204,7 @@ describe('Settings', () => {
 
   test.each([
     ['Daily reminder', ['appointment', 'deadline']],
-    ['Deadline reminders', ['appointment', 'daily']],
+    ['Deadline alerts', ['appointment', 'daily']],
   ])('keeps the other reminders when "%s" is turned off', async (label, expected) => {
     await setSwitch(label, false);
 
@@ -238,7 +268,7 @@ test('turning on deadline reminders in Settings shows the permission prompt', as
   dependencies = await createTestDependencies({ household: { keyDate: '2027-02-14' } });
   await startApp('/settings');
 
-  await setSwitch('Deadline reminders', true);
+  await setSwitch('Deadline alerts', true);
 
   expect(dependencies.notificationScheduler.permission).toBe('granted');
 });
