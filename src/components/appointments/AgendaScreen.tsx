@@ -71,7 +71,7 @@ export function AgendaScreen(): ReactNode {
         <EmptyState
           icons={[AlarmClock, Calendar, Bell]}
           title="Nothing coming up"
-          message="Your appointments show up here, along with deadlines from your checklist, claims and letters."
+          message="Your appointments show up here, along with deadlines from your checklist, receipts and letters."
           action={ADD_ACTION}
         />
       </Screen>

@@ -55,7 +55,7 @@ export function ReminderSettings(): ReactNode {
         <SwitchRow
           icon={AlarmClock}
           title="Deadline alerts"
-          subtitle="For tasks, claims and letters"
+          subtitle="For tasks, receipts and letters"
           value={areDeadlineRemindersOn}
           onChange={setDeadlineReminders}
         />

@@ -8,7 +8,7 @@ import { REMINDER_OPTIONS, type Appointment } from './appointment';
 import { formatAppointmentTime } from './appointmentTime';
 import type { AgendaItem } from './buildAgenda';
 
-const UPCOMING_LABELS = { deadline: 'Deadline', claim: 'Claim', letter: 'Last day to mail' };
+const UPCOMING_LABELS = { deadline: 'Deadline', claim: 'Receipts', letter: 'Last day to mail' };
 const OVERDUE_LABELS = { deadline: 'Deadline was', claim: 'Since', letter: 'Mail-by date was' };
 
 /** "Today", "Tomorrow", "In 4 days", "2 days ago" */

@@ -189,7 +189,9 @@ describe('an event', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save to Dates' }));
     await pressButton('Save to Dates');
 
-    expect(listAppointments(database)).toMatchObject([{ date: '2027-02-08', time: '11:11', timeZone: 'germany' }]);
+    expect(listAppointments(database)).toMatchObject([
+      { date: '2027-02-08', time: '11:11', timeZone: 'germany' },
+    ]);
   });
 
   test('opens its appointment once it is saved', async () => {
