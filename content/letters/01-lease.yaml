@@ -1,6 +1,6 @@
 id: lease
 title: End your lease
-summary: Notice to your landlord for an off-base home
+summary: Notice for an off-base home
 category: cancellation
 icon: house
 taskIds:
@@ -137,7 +137,7 @@ germanBody: |
   gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}}.
   {{#if leaseTerms=fixedTerm}}{{Ich bitte|Wir bitten}} Sie deshalb, das Mietverhältnis über die Wohnräume
   {{street}}, {{postalCode}} {{city}}, samt allen mitvermieteten Nebenräumen und Stellplätzen durch einen
-  Aufhebungsvertrag (§ 311 Abs. 1 BGB) einvernehmlich zum {{moveOutDate}} zu beenden.
+  Aufhebungsvertrag einvernehmlich zum {{moveOutDate}} zu beenden.
 
   Hilfsweise {{kündige ich|kündigen wir}} das Mietverhältnis hiermit ordentlich (§ 573c Abs. 1 BGB) zum
   nächstmöglichen Termin, jedoch nicht vor dem {{moveOutDate}}.{{else}}Hiermit {{kündige ich|kündigen wir}}
@@ -163,10 +163,10 @@ englishBody: |
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}}.
   {{#if leaseTerms=fixedTerm}}{{I|We}} therefore ask you to end the tenancy of the home at {{street}},
   {{postalCode}} {{city}}, including all ancillary rooms and parking spaces rented with it, by mutual consent in
-  a release agreement (§ 311 (1) of the Civil Code, BGB), effective {{moveOutDate}}.
+  a release agreement, effective {{moveOutDate}}.
 
-  Alternatively, {{I|we}} hereby give ordinary notice (§ 573c (1) BGB) for the next possible date, but not
-  before {{moveOutDate}}.{{else}}{{I|We}} hereby terminate the tenancy of the home at {{street}}, {{postalCode}}
+  Alternatively, {{I|we}} hereby give ordinary notice (§ 573c (1) of the Civil Code, BGB) for the next possible
+  date, but not before {{moveOutDate}}.{{else}}{{I|We}} hereby terminate the tenancy of the home at {{street}}, {{postalCode}}
   {{city}}, including all ancillary rooms and parking spaces rented with it, {{#if leaseTerms=clause}}under the
   military clause agreed in the lease{{#if clauseNumber}} ({{clauseNumber}}){{/if}}{{else}}by ordinary notice
   with the statutory period of § 573c (1) of the Civil Code (BGB){{/if}}, effective {{endDate}}.

@@ -1,6 +1,6 @@
 id: internet
 title: Cancel internet
-summary: Home internet or landline, on one month’s notice
+summary: Home internet or a landline
 category: cancellation
 icon: wifi
 taskIds:
@@ -43,9 +43,9 @@ germanBody: |
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}} und
   {{verlege meinen|verlegen unseren}} Wohnsitz {{destination}}. Dort bieten Sie die vertraglich geschuldete
-  Leistung nicht an. Tag des Auszugs ist der {{moveOutDate}}. Eine Abmeldebescheinigung
-  {{kann ich|können wir}} nicht vorlegen, da {{ich|wir}} unter das NATO-Truppenstatut {{falle|fallen}} und
-  nicht meldepflichtig {{bin|sind}}.
+  Leistung nicht an. Tag des Auszugs ist der {{moveOutDate}}.
+  Als Nachweis dient die Anlage: Wer unter das NATO-Truppenstatut fällt, ist nicht meldepflichtig und erhält
+  daher in der Regel keine Abmeldebescheinigung.
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb von 14 Tagen schriftlich
   oder per E-Mail und teilen Sie mit, wie etwaige Mietgeräte zurückzugeben sind. {{Ich bitte|Wir bitten}}
@@ -64,8 +64,9 @@ englishBody: |
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}} and moving
   {{my|our}} residence {{destination}}. You do not offer the contracted service there. The move-out day is
-  {{moveOutDate}}. {{I|We}} cannot provide a deregistration certificate, because {{I|we}} fall under the NATO
-  Status of Forces Agreement and {{am|are}} not required to register.
+  {{moveOutDate}}.
+  The enclosure serves as proof: people who fall under the NATO Status of Forces Agreement are not required to
+  register, and so do not usually receive a deregistration certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
   e-mail, and say how any rented equipment is to be returned. {{I|We}} also ask for the final bill and a refund

@@ -1,6 +1,6 @@
 id: phone
 title: Cancel a phone plan
-summary: A mobile contract, on one month’s notice
+summary: A German mobile contract
 category: cancellation
 icon: phone
 taskIds:
@@ -49,9 +49,9 @@ germanBody: |
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}} und
   {{verlege meinen|verlegen unseren}} Wohnsitz dauerhaft {{destination}}. Dort bieten Sie die vertraglich
-  geschuldete Leistung nicht an; Roaming ersetzt sie nicht zu den vereinbarten Bedingungen. Eine
-  Abmeldebescheinigung {{kann ich|können wir}} nicht vorlegen, da {{ich|wir}} unter das NATO-Truppenstatut
-  {{falle|fallen}} und nicht meldepflichtig {{bin|sind}}.
+  geschuldete Leistung nicht an; Roaming ersetzt sie nicht zu den vereinbarten Bedingungen.
+  Als Nachweis dient die Anlage: Wer unter das NATO-Truppenstatut fällt, ist nicht meldepflichtig und erhält
+  daher in der Regel keine Abmeldebescheinigung.
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb von 14 Tagen schriftlich
   oder per E-Mail. Bitte weisen Sie in der Schlussrechnung einen etwaigen Restbetrag für ein Endgerät gesondert
@@ -70,8 +70,9 @@ englishBody: |
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}} and moving
   {{my|our}} residence permanently {{destination}}. You do not offer the contracted service there; roaming does
-  not replace it on the agreed terms. {{I|We}} cannot provide a deregistration certificate, because {{I|we}}
-  fall under the NATO Status of Forces Agreement and {{am|are}} not required to register.
+  not replace it on the agreed terms.
+  The enclosure serves as proof: people who fall under the NATO Status of Forces Agreement are not required to
+  register, and so do not usually receive a deregistration certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
   e-mail. Please list any balance for a handset separately on the final bill and refund any remaining

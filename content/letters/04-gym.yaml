@@ -1,6 +1,6 @@
 id: gym
-title: Cancel a gym membership
-summary: Gives notice and asks to be let out early
+title: Cancel your gym
+summary: Give notice and ask to leave early
 category: cancellation
 icon: gym
 taskIds:

@@ -1,6 +1,6 @@
 id: car-insurance
 title: Cancel car insurance
-summary: When you ship, sell or scrap your car
+summary: When you ship, sell or scrap a car
 category: cancellation
 icon: car
 taskIds:

@@ -1,6 +1,6 @@
 id: insurance
 title: Cancel other insurance
-summary: Household contents, liability or legal expenses
+summary: Contents, liability or legal costs
 category: cancellation
 icon: shield
 taskIds:

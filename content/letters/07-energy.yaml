@@ -1,6 +1,6 @@
 id: energy
 title: Cancel electricity or gas
-summary: Two or six weeks’ notice, depending on your plan
+summary: Two or six weeks’ notice
 category: cancellation
 icon: energy
 taskIds:

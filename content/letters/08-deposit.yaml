@@ -1,6 +1,6 @@
 id: deposit
 title: Get your deposit back
-summary: Ask your landlord to settle up after move-out
+summary: Ask your landlord to settle up
 category: other
 icon: deposit
 taskIds:

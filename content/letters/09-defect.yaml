@@ -1,6 +1,6 @@
 id: defect
 title: Report a problem at home
-summary: Ask your landlord for a repair by a set date
+summary: Ask for a repair by a set date
 category: other
 icon: repair
 taskIds:

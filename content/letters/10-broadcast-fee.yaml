@@ -1,6 +1,6 @@
 id: broadcast-fee
 title: Stop the broadcast fee
-summary: Tell the TV and radio fee office you are exempt
+summary: Say why you don’t owe the TV fee
 category: other
 icon: tv
 taskIds:

@@ -1,6 +1,6 @@
 id: direct-debit
 title: Stop a direct debit
-summary: End a company’s access to your bank account
+summary: End a company’s bank access
 category: other
 icon: bank
 taskIds:

@@ -14,6 +14,8 @@ type DateTimelineProps = {
   steps: (TimelineStep | null)[];
   highlightColor: 'accent' | 'primary';
   today: IsoDate;
+  /** Remarks on the dates, shown below a divider. */
+  notes?: { title?: string; message: string }[];
 };
 
 const DOT_SIZE = 12;
@@ -23,35 +25,50 @@ function formatStepDate(date: IsoDate, today: IsoDate): string {
   return date.slice(0, 4) === today.slice(0, 4) ? formatMediumDate(date) : formatDateWithYear(date);
 }
 
-export function DateTimeline({ steps, highlightColor, today }: DateTimelineProps): ReactNode {
+export function DateTimeline({ steps, highlightColor, today, notes = [] }: DateTimelineProps): ReactNode {
   const styles = useStyles();
   const highlight = useTheme().colors[highlightColor];
   return (
-    <Card style={styles.card}>
-      {steps
-        .filter((step) => step !== null)
-        .map(({ date, label }, index) => (
-          <View key={label} accessible style={styles.step}>
-            <View style={styles.track}>
-              <View
-                style={[styles.dot, index === 0 && { borderColor: highlight, backgroundColor: highlight }]}
-              />
-              <View style={styles.line} />
+    <Card>
+      <View style={styles.steps}>
+        {steps
+          .filter((step) => step !== null)
+          .map(({ date, label }, index) => (
+            <View key={label} accessible style={styles.step}>
+              <View style={styles.track}>
+                <View
+                  style={[styles.dot, index === 0 && { borderColor: highlight, backgroundColor: highlight }]}
+                />
+                <View style={styles.line} />
+              </View>
+              <AppText variant="label" color={index === 0 ? highlightColor : 'text'}>
+                {formatStepDate(date, today)}
+              </AppText>
+              <AppText variant="secondary" color="textMuted">
+                {label}
+              </AppText>
             </View>
-            <AppText variant="label" color={index === 0 ? highlightColor : 'text'}>
-              {formatStepDate(date, today)}
+          ))}
+      </View>
+      {notes.map(({ title, message }) => (
+        <View key={message} style={styles.note}>
+          {title !== undefined && (
+            <AppText variant="secondaryStrong" color="accent">
+              {title}
             </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {label}
-            </AppText>
-          </View>
-        ))}
+          )}
+          <AppText variant="secondary" color="textMuted">
+            {message}
+          </AppText>
+        </View>
+      ))}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.md },
+  note: { marginTop: spacing.xs, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.md },
   step: { flexGrow: 1, maxWidth: '100%' },
   track: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
   dot: {

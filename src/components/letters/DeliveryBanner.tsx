@@ -9,12 +9,15 @@ const DELIVERY_TEXTS: Record<Delivery, string> = {
   textForm: 'Send it by mail or e-mail, and keep proof.',
 };
 
-export function DeliveryBanner({ delivery }: { delivery: Delivery }): ReactNode {
+type DeliveryBannerProps = { delivery: Delivery; needsRedaction?: boolean };
+
+export function DeliveryBanner({ delivery, needsRedaction = false }: DeliveryBannerProps): ReactNode {
+  const redactionText = needsRedaction ? 'Black out ID numbers on enclosed orders. ' : '';
   return (
     <Banner
       icon={PenLine}
       title={DELIVERY_TEXTS[delivery]}
-      message="Verify before sending: this isn’t legal advice, and your legal office can check it."
+      message={`${redactionText}Verify before sending: this isn’t legal advice, and your legal office can check it.`}
     />
   );
 }

@@ -37,6 +37,9 @@ export function DraftPreview({ draft }: { draft: LetterDraft }): ReactNode {
   const schedule = calculateSchedule(template, values, calendar);
   const snapshot = fillLetter({ template, values, schedule, today });
   const exportedSnapshot = storedLetter?.snapshot;
+  const needsRedaction = selectApplicableItems(template.enclosures, values).some(
+    (enclosure) => enclosure.needsRedaction,
+  );
   const change = { id: letterId, templateId: template.id, fields };
   const letterExport = useLetterExport({
     document: snapshot.german,
@@ -74,7 +77,7 @@ export function DraftPreview({ draft }: { draft: LetterDraft }): ReactNode {
       {selectApplicableItems(template.warnings, values).map(({ title, text }) => (
         <Banner key={title} icon={TriangleAlert} tone="accent" title={title} message={text} />
       ))}
-      <DeliveryBanner delivery={template.delivery} />
+      <DeliveryBanner delivery={template.delivery} needsRedaction={needsRedaction} />
       <LetterPaper documents={snapshot} />
       <ButtonPair
         secondary={<PrintButton letterExport={letterExport} />}
@@ -88,7 +91,10 @@ export function DraftPreview({ draft }: { draft: LetterDraft }): ReactNode {
           />
         }
       />
-      <SendingTips template={template} values={values} />
+      <SendingTips
+        templateTips={selectApplicableItems(template.tips, values)}
+        needsRedaction={needsRedaction}
+      />
       <SourceNote sourceIds={template.sourceIds} />
     </Screen>
   );

@@ -1,6 +1,4 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeDeviation, describeHandDelivery } from '../../utils/letters/describeSchedule';
@@ -19,12 +17,16 @@ export function ScheduleSummary({ schedule, delivery, today }: ScheduleSummaryPr
     { date: arriveByDate, label: 'Must arrive by' },
     end,
   ];
+  const notes = [deviation && describeDeviation(deviation, today), note === null ? null : { message: note }];
   return (
     <>
-      <DateTimeline steps={steps} highlightColor="accent" today={today} />
-      {deviation && <Banner icon={CalendarClock} {...describeDeviation(deviation, today)} />}
+      <DateTimeline
+        steps={steps}
+        notes={notes.filter((item) => item !== null)}
+        highlightColor="accent"
+        today={today}
+      />
       {handDeliveryAdvice && <Banner icon={AlarmClock} tone="accent" {...handDeliveryAdvice} />}
-      {note !== null && <Banner icon={Info} tone="neutral" message={note} />}
     </>
   );
 }

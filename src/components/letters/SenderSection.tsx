@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { formatList } from '../../utils/text/formatList';
+import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -25,6 +26,9 @@ export function SenderSection({ draft }: { draft: LetterDraft }): ReactNode {
           subtitle={`${street}, ${postalCode} ${city}`}
         />
       </RowGroup>
+      <AppText variant="secondary" color="textMuted">
+        {draft.activeFields.find(({ id }) => id === 'signerNames')?.hint}
+      </AppText>
     </Section>
   );
 }

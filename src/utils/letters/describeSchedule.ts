@@ -41,7 +41,7 @@ export function describeHandDelivery(
   if (!isTooLateToMail || arriveByDate < today) return null;
   const dueText = arriveByDate === today ? 'today' : `by ${formatLongDate(arriveByDate, today)}`;
   return {
-    title: `Too late for the mail: deliver it by hand ${dueText}.`,
+    title: `Too late for the mail: hand-deliver it ${dueText}.`,
     message: HAND_DELIVERY_TEXTS[delivery],
   };
 }

@@ -11,7 +11,7 @@ function subtractMargin(distanceMm: number): string {
 // DIN 5008 form B. Heights are minimums, so oversized input moves the text down instead of overlapping it.
 const LETTER_CSS = `${PAGE_CSS}
   * { box-sizing: border-box; }
-  body { position: relative; font: 10.5pt/1.25 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
+  body { position: relative; font: 11pt/1.25 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
   main { padding: 0 ${subtractMargin(20)} 0 ${subtractMargin(25)}; }
   header { min-height: ${subtractMargin(45)}; text-align: right; }
   header::first-line { font-weight: bold; }
@@ -21,7 +21,7 @@ const LETTER_CSS = `${PAGE_CSS}
   .recipient { font-size: 10pt; }
   .date { align-self: flex-end; }
   h1 { margin: 0 0 6mm; font-size: inherit; }
-  p { margin: 0 0 3mm; }
+  p { margin: 0 0 4mm; }
   .closing, .enclosures, .receipt { break-inside: avoid; }
   .signatures { display: flex; flex-wrap: wrap; column-gap: 6mm; }
   .signature { width: 51mm; margin-top: 11mm; padding-top: 1mm; border-top: 0.2mm solid; }
@@ -31,12 +31,17 @@ const LETTER_CSS = `${PAGE_CSS}
   .fold-mark { position: absolute; left: 0; width: 3mm; border-top: 0.2mm solid #777; }
 `;
 
+/** Keeps a section sign with its number, and a day with its month. */
+const NON_BREAKING_PATTERN = /(§| \d\d?\.) /g;
+
 function renderLines(lines: string[]): string {
   return lines.map(escapeHtml).join('<br>');
 }
 
 function renderParagraphs(paragraphs: string[]): string {
-  return paragraphs.map((text) => `<p>${escapeHtml(text).replaceAll('§ ', '§&nbsp;')}</p>`).join('\n');
+  return paragraphs
+    .map((text) => `<p>${escapeHtml(text).replace(NON_BREAKING_PATTERN, '$1&nbsp;')}</p>`)
+    .join('\n');
 }
 
 function renderSignatures(captions: string[]): string {
@@ -57,7 +62,7 @@ function renderReceipt(receipt: string | null): string {
 
 /** Renders a German document for printing. The closing paragraph stays on the page of the signatures. */
 export function renderLetterHtml(document: LetterDocument): string {
-  const returnAddress = [document.signerNames.join(', '), ...document.senderAddressLines].join(' · ');
+  const returnAddress = [document.signerNames[0], ...document.senderAddressLines].join(' · ');
   return `<!DOCTYPE html>
 <html lang="de">
 <head><meta charset="utf-8"><title>${escapeHtml(document.subject)}</title><style>${LETTER_CSS}</style></head>

@@ -141,7 +141,7 @@ describe('preview', () => {
     expect(screen.getByText('Termination of the lease no. 0417')).toBeOnTheScreen();
   });
 
-  test.each([/Verify before sending/, /^Black out ID numbers on enclosed orders\.$/])(
+  test.each([/Verify before sending/, /Black out ID numbers on enclosed orders/])(
     'shows the note %s',
     async (pattern) => {
       await openSeededLetter({ templateId: 'internet' });
@@ -156,15 +156,13 @@ describe('preview', () => {
 
     await renderApp(dependencies, '/letters/sample-lease');
 
-    expect(
-      screen.getByText(/too late to end on Jun 24\. The earliest end is now Tue, August 31\./),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('The earliest end is now Tue, August 31.')).toBeOnTheScreen();
   });
 
   test('advises hand delivery past the mail-by day', async () => {
     await openSeededLetter({ templateId: 'internet', fields: { moveOutDate: '2027-06-25' } });
 
-    expect(screen.getByText('Too late for the mail: deliver it by hand by Tue, May 25.')).toBeOnTheScreen();
+    expect(screen.getByText('Too late for the mail: hand-deliver it by Tue, May 25.')).toBeOnTheScreen();
   });
 
   test('shares no lease notice before the warning about ink is acknowledged', async () => {
