@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeNextStep } from '../../utils/letters/describeNextStep';
@@ -37,9 +38,16 @@ export function LetterRow({ summary, today }: { summary: LetterSummary; today: I
           )}
         </>
       }
-      value={<Badge {...STATUS_BADGES[letter.status]} />}
+      value={
+        <View style={styles.status}>
+          <Badge {...STATUS_BADGES[letter.status]} />
+        </View>
+      }
       trailing={null}
       onPress={() => router.navigate(`/letters/${letter.id}`)}
     />
   );
 }
+
+// As wide as the longest status, so that on a narrow screen every row moves its badge below the text.
+const styles = StyleSheet.create({ status: { minWidth: 84, alignItems: 'flex-end' } });

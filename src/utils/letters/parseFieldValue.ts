@@ -8,7 +8,7 @@ import { formatIban, isValidIban } from './iban';
 import { formatLetterDate, parseTypedDate } from './letterDates';
 
 /** `errorMessage` is shown to the user. */
-export type ParsedValue = { value: string } | { errorMessage: string };
+type ParsedValue = { value: string } | { errorMessage: string };
 
 const emailSchema = v.pipe(v.string(), v.rfcEmail());
 const euroAmountSchema = createAmountSchema('EUR');
