@@ -37,8 +37,12 @@ test('map: pins and location', async ({ page }) => {
   await page.evaluate(() => (globalThis.fakes.locationProvider.promptResponse = 'allow'));
   await clickButton(page, 'Show my location');
   await captureScreen(page, 'map-location');
-  await findControl(page, 'radio', 'Offices').click();
-  await clickButton(page, /places at Landstuhl/);
+});
+
+test('map: places that share a point', async ({ page }) => {
+  await openPreview(page, '/explore?section=map', DEFAULT_OPTIONS);
+  await findControl(page, 'radio', 'Schools').click();
+  await clickButton(page, /places at Ramstein/);
   await captureScreen(page, 'map-shared-point');
   await clickButton(page, 'Expand the list');
   await captureScreen(page, 'map-list-expanded');
@@ -52,10 +56,10 @@ test('map: one category, then dragged to an empty area', async ({ page }) => {
     .click();
   await captureScreen(page, 'map-category');
   const { x, y } = await page.getByText('Map tiles unavailable').boundingBox();
-  for (let dragIndex = 0; dragIndex < 2; dragIndex += 1) {
+  for (let dragIndex = 0; dragIndex < 3; dragIndex += 1) {
     await page.mouse.move(x, y);
     await page.mouse.down();
-    await page.mouse.move(x + 220, y + 220, { steps: 4 });
+    await page.mouse.move(x + 220, y + 120, { steps: 4 });
     await page.mouse.up();
   }
   await findControl(page, 'button', 'Back to Kaiserslautern').waitFor();

@@ -4,7 +4,8 @@ import type { Place } from '../content/placeSchema';
 import type { Coordinates } from '../places/distance';
 import { panCamera, TILE_SIZE, type MapCamera, type Size } from './camera';
 
-type PointProperties = { places: Place[] };
+/** `index` is the point's position in the list that supercluster loads. */
+type PointProperties = Coordinates & { places: Place[]; index: number };
 type PlacePoint = PointFeature<PointProperties>;
 
 export type MapPin = Coordinates & {
@@ -17,17 +18,20 @@ export type MapPin = Coordinates & {
 };
 
 /** In screen points; larger than a pin's touch target. */
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 52;
 
-/** Merges the places that have identical coordinates. */
+/** Merges the places that have identical coordinates. Points with more places come first. */
 export function listPlacePoints(places: readonly Place[]): PlacePoint[] {
-  return [...groupItems(places, (place) => place.lat)].flatMap(([lat, placesAtLatitude]) =>
-    [...groupItems(placesAtLatitude, (place) => place.lon)].map(([lon, pointPlaces]): PlacePoint => ({
+  return [...groupItems(places, (place) => place.lat)]
+    .flatMap(([lat, placesAtLatitude]) =>
+      [...groupItems(placesAtLatitude, (place) => place.lon)].map(([lon, group]) => ({ lat, lon, group })),
+    )
+    .sort((left, right) => right.group.length - left.group.length)
+    .map(({ lat, lon, group }, index) => ({
       type: 'Feature',
-      properties: { places: pointPlaces },
+      properties: { lat, lon, places: group, index },
       geometry: { type: 'Point', coordinates: [lon, lat] },
-    })),
-  );
+    }));
 }
 
 function getPinCaption(places: Place[]): string {
@@ -36,8 +40,15 @@ function getPinCaption(places: Place[]): string {
   return largestGroup?.[0] ?? '';
 }
 
-function createPin([lon = 0, lat = 0]: number[], places: Place[], isCluster: boolean): MapPin {
-  return { id: `${lat},${lon}`, lat, lon, places, caption: getPinCaption(places), isCluster };
+/**
+ * Supercluster forms each cluster around its earliest point. Those points are at least CLUSTER_RADIUS apart,
+ * which centroids are not, so pins positioned on them never overlap.
+ */
+function createPin(points: PointProperties[]): MapPin {
+  const { lat, lon } = points.reduce((earliest, point) => (point.index < earliest.index ? point : earliest));
+  const places = points.flatMap((point) => point.places);
+  const id = `${lat},${lon},${places.length}`;
+  return { id, lat, lon, places, caption: getPinCaption(places), isCluster: points.length > 1 };
 }
 
 /** Returns the pins within a viewport of `size`, those with the most places first. */
@@ -52,12 +63,9 @@ export function listVisiblePins(points: PlacePoint[], camera: MapCamera, size: S
   const northEast = panCamera(camera, { x: size.width / 2, y: -size.height / 2 });
   return index
     .getClusters([southWest.lon, southWest.lat, northEast.lon, northEast.lat], 0)
-    .map(({ geometry, properties }) => {
-      if ('places' in properties) return createPin(geometry.coordinates, properties.places, false);
-      const places = index
-        .getLeaves(properties.cluster_id, Infinity)
-        .flatMap((leaf) => leaf.properties.places);
-      return createPin(geometry.coordinates, places, true);
+    .map(({ properties }) => {
+      if ('places' in properties) return createPin([properties]);
+      return createPin(index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties));
     })
     .sort((left, right) => right.places.length - left.places.length);
 }

@@ -48,7 +48,7 @@ export function parseWeeklyHours(text: string): WeeklyHours | null {
   return DAY_NAMES.map((_, dayIndex) => rangesByDay.get(dayIndex) ?? []);
 }
 
-/** "8:00 AM – 4:30 PM" */
+/** "8:00 AM – 4:30 PM", with a no-break space within each time. */
 export function formatTimeRange({ opens, closes }: TimeRange): string {
-  return `${formatClockTime(opens)} – ${formatClockTime(closes)}`;
+  return [opens, closes].map((time) => formatClockTime(time).replace(' ', '\u00a0')).join(' – ');
 }

@@ -1,5 +1,5 @@
 import { builtInContent } from '../../../src/services/content/contentRepository';
-import { fitCamera } from '../../../src/utils/map/camera';
+import { fitCamera, projectToWorld } from '../../../src/utils/map/camera';
 import { listPlacePoints, listVisiblePins } from '../../../src/utils/map/clusterPlaces';
 import { layOutCaptions } from '../../../src/utils/map/layOutCaptions';
 
@@ -41,6 +41,18 @@ test.each([7, 10.3, 13, 17])('puts every bundled place in exactly one pin at zoo
 
   const listSortedIds = (places) => places.map(({ id }) => id).sort();
   expect(listSortedIds(pins.flatMap(({ places }) => places))).toEqual(listSortedIds(builtInContent.places));
+});
+
+test.each([9, 10.4, 11.5, 13])('keeps the bundled pins a touch target apart at zoom %d', (zoom) => {
+  const points = listPins(builtInContent.places, zoom, { width: 2000, height: 2000 }).map((pin) =>
+    projectToWorld(pin, zoom),
+  );
+
+  const distances = points.flatMap((point, index) =>
+    points.slice(index + 1).map((other) => Math.hypot(point.x - other.x, point.y - other.y)),
+  );
+
+  expect(Math.min(...distances)).toBeGreaterThanOrEqual(44);
 });
 
 test('moves a caption above its pin when another pin is below', () => {
