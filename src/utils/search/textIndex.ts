@@ -14,7 +14,7 @@ export type TextIndex<Item> = {
 };
 
 /** Sized so that one slice takes a fraction of a frame without a JIT. */
-const SLICE_CHARACTER_COUNT = 4000;
+const SLICE_CHARACTER_COUNT = 3000;
 
 function mapSynonyms(synonymGroups: readonly string[][]): Map<string, string[]> {
   const synonymsByTerm = new Map<string, string[]>();
