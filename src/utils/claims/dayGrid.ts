@@ -8,7 +8,7 @@ import { listReportedDays, type Claim, type ClaimDay } from './buildClaim';
 import { ALLOWANCE_TERMS } from './describeClaim';
 
 /** `cells` has one plain text per reported day. A line break separates the entries in a cell. */
-export type GridColumn = { title: string; cells: string[]; total: string };
+type GridColumn = { title: string; cells: string[]; total: string };
 
 function createKindColumn(days: ClaimDay[], kind: ReceiptKind, receipts: Receipt[]): GridColumn {
   const formatEntry = ({ amountCents, currency, receipt }: ReceiptEntry): string =>

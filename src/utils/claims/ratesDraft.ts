@@ -7,7 +7,7 @@ import { allowBlank, createAmountSchema, formatAmountField, listFieldErrors } fr
 import type { RateChange, Stay, StayRates } from './stay';
 
 export type RatesDraft = { lodgingRate: string; mealsRate: string; exchangeRate: string };
-export type RateChangeDraft = RatesDraft & { startDate: IsoDate };
+type RateChangeDraft = RatesDraft & { startDate: IsoDate };
 
 const exchangeRateSchema = v.pipe(
   v.string(),

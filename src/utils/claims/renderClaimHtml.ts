@@ -13,7 +13,7 @@ import { describeOccupants, explainWholePeriod, listCalculationSteps } from './e
 import { STAY_TYPE_LABELS } from './stay';
 
 /** Base64 JPEG data by photo path. A photo whose file is gone has no key. */
-export type PhotoDataByPath = ReadonlyMap<string, string>;
+type PhotoDataByPath = ReadonlyMap<string, string>;
 
 const CLAIM_CSS = `${PAGE_CSS}
   body { font: 9pt/1.35 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: break-word; }

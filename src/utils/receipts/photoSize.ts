@@ -1,4 +1,4 @@
-export type PixelSize = { width: number; height: number };
+type PixelSize = { width: number; height: number };
 
 /** Scales `size` down to a long edge of `maxLongEdgePixels`. A smaller photo keeps its size. */
 export function fitPhotoSize({ width, height }: PixelSize, maxLongEdgePixels: number): PixelSize {
