@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+/** `value` moves below the text rather than leave it less width than this. */
+const MIN_TEXT_WIDTH = 126;
+
 type ListRowProps = {
   title: string;
   /** A string, or nested AppText for mixed colors. */
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });
