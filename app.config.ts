@@ -11,15 +11,16 @@ const PHOTOS_PURPOSE = 'Adds a photo you choose to a receipt. The photo stays on
 const LOCATION_PURPOSE =
   'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.';
 
-const { BUILD_TYPE, EXPO_PUBLIC_RELAY_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, NODE_ENV } =
-  process.env;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
 // eas.json sets BUILD_TYPE. A release build in Xcode or Gradle bundles through `expo export:embed`.
 const isRelease =
-  BUILD_TYPE === 'release' || (NODE_ENV === 'production' && process.argv.includes('export:embed'));
+  process.env.BUILD_TYPE === 'release' ||
+  (process.env.NODE_ENV === 'production' && process.argv.includes('export:embed'));
 
 // Throws, and so stops the build, if a release has no HTTPS relay address.
-resolveRelayUrl({ configuredRelayUrl: EXPO_PUBLIC_RELAY_URL, isRelease });
+resolveRelayUrl({ configuredRelayUrl: process.env.EXPO_PUBLIC_RELAY_URL, isRelease });
 
 /** The reason codes that the linked libraries declare, and 1C8F.1 for the widget's app group. */
 const ACCESSED_API_REASONS = {
@@ -102,14 +103,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    [
-      'react-native-maps',
-      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     './plugins/withWidgets.js',
   ],
   extra: {
-    hasGoogleMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+    hasGoogleMapsKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
   },
 };
 
