@@ -19,7 +19,7 @@ export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowP
       title={title}
       subtitle={subtitle}
       icon={icon}
-      trailing={
+      value={
         <Switch
           aria-label={title}
           value={value}
