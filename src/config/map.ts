@@ -1,5 +1,5 @@
 /** Shows Landstuhl, Ramstein and Kaiserslautern on a phone-sized map. */
-export const COMMUNITY_CAMERA = { lat: 49.435, lon: 7.7, zoom: 10.4 };
+export const COMMUNITY_CAMERA = { lat: 49.425, lon: 7.7, zoom: 10.4 };
 
 /** A position farther than this from COMMUNITY_CAMERA is not used for distances or to center the map. */
 export const COMMUNITY_RADIUS_MILES = 150;

@@ -12,7 +12,7 @@ async function denyLocationOnMap() {
 test('centers the map on the community when location is denied', async () => {
   const { tileMap } = await denyLocationOnMap();
 
-  expect(tileMap.camera).toMatchObject({ lat: 49.435, lon: 7.7 });
+  expect(tileMap.camera).toMatchObject({ lat: 49.425, lon: 7.7 });
 });
 
 test('shows pins when location is denied', async () => {

@@ -10,11 +10,11 @@ import { spacing } from '../../theme/dimensions';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import type { CommunityEvent } from '../../utils/content/eventSchema';
 import { describeEventDate, getNextEventDate, groupUpcomingEvents } from '../../utils/events/eventDates';
-import { CardList } from '../ui/CardList';
 import { DateRow } from '../explore/DateRow';
 import { PlaceRow } from '../places/PlaceRow';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
+import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 

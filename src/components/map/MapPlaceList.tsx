@@ -7,10 +7,10 @@ import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 import type { Place } from '../../utils/content/placeSchema';
 import type { Coordinates } from '../../utils/places/distance';
-import { CardList } from '../ui/CardList';
 import { PlaceRow } from '../places/PlaceRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { CardList } from '../ui/CardList';
 import { IconButton } from '../ui/IconButton';
 
 export const MAP_HEIGHT = '58%';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useContentQuery } from '../../services/content/contentQueries';
 import { useMinuteTimestampMs } from '../../services/time/useClockValue';
 import { spacing } from '../../theme/dimensions';
 import { formatWeekday } from '../../utils/calendar/formatDate';
@@ -8,7 +9,6 @@ import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClo
 import type { Place } from '../../utils/content/placeSchema';
 import { findClosureReason } from '../../utils/places/openingStatus';
 import { formatTimeRange, parseWeeklyHours } from '../../utils/places/weeklyHours';
-import { useContentQuery } from '../../services/content/contentQueries';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
