@@ -40,10 +40,14 @@ export function listInflections(term: string): string[] {
   return listSingularAndPlural(term);
 }
 
-/** Returns `term` with each pair of adjacent letters swapped. Levenshtein distance counts a swap as two edits. */
-export function listTranspositions(term: string): string[] {
-  return Array.from(
-    { length: term.length - 1 },
-    (_, index) => term.slice(0, index) + term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2),
-  );
+/** True if at most one inserted, deleted or replaced letter, or one swap of adjacent letters, separates them. */
+export function isWithinOneEdit(left: string, right: string): boolean {
+  if (Math.abs(left.length - right.length) > 1) return false;
+  let index = 0;
+  while (index < left.length && left[index] === right[index]) index += 1;
+  if (left.length < right.length) return left.slice(index) === right.slice(index + 1);
+  if (left.length > right.length) return left.slice(index + 1) === right.slice(index);
+  const isSwap = left[index] === right[index + 1] && left[index + 1] === right[index];
+  const suffixIndex = index + (isSwap ? 2 : 1);
+  return left.slice(suffixIndex) === right.slice(suffixIndex);
 }

@@ -1,9 +1,9 @@
 import type { SearchOptions } from 'minisearch';
 import {
+  isWithinOneEdit,
   listInflections,
   listSingularAndPlural,
   listSpellings,
-  listTranspositions,
   splitWords,
 } from './searchTerms';
 import { STOP_WORDS } from './stopWords';
@@ -62,19 +62,19 @@ function scoreWord<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex
   const spellings = listSpellings(word);
   const inflections = spellings.flatMap(listInflections);
   const synonyms = [...spellings, ...inflections].flatMap((term) => index.synonymsByTerm.get(term) ?? []);
+  const isIndexed = (term: string): boolean => index.indexedTerms.has(term);
   const prefixOptions = word.length <= 2 ? { prefix: true, fields: ['title', 'keywords'] } : { prefix: true };
   const scores = scoreLookups(index, [
     { terms: spellings, weight: 1, options: prefixOptions },
-    { terms: inflections, weight: INFLECTION_WEIGHT },
-    { terms: synonyms, weight: SYNONYM_WEIGHT },
+    { terms: inflections.filter(isIndexed), weight: INFLECTION_WEIGHT },
+    { terms: synonyms.filter(isIndexed), weight: SYNONYM_WEIGHT },
   ]);
   // A number that differs by one digit is another form, building or phone number, not a typo.
   if (scores.size > 0 || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) return scores;
-  const misspellings = spellings.flatMap(listSingularAndPlural);
-  return scoreLookups(index, [
-    { terms: misspellings, weight: TYPO_WEIGHT, options: { fuzzy: 1, weights: { fuzzy: 1, prefix: 0 } } },
-    { terms: misspellings.flatMap(listTranspositions), weight: TYPO_WEIGHT },
-  ]);
+  const corrections = spellings
+    .flatMap(listSingularAndPlural)
+    .flatMap((spelling) => [...index.indexedTerms].filter((term) => isWithinOneEdit(spelling, term)));
+  return scoreLookups(index, [{ terms: corrections, weight: TYPO_WEIGHT }]);
 }
 
 function rankMatches<Item>(index: TextIndex<Item>, words: string[]): Match[] {

@@ -9,6 +9,8 @@ export type TextIndex<Item> = {
   items: readonly Item[];
   getFields: (item: Item) => SearchFields;
   synonymsByTerm: ReadonlyMap<string, string[]>;
+  /** Every indexed term. Without a JIT, scanning it for a typo is faster than a fuzzy MiniSearch query. */
+  indexedTerms: ReadonlySet<string>;
   /** A document's id is its index in `items`. */
   miniSearch: MiniSearch<SearchFields & { id: number }>;
 };
@@ -37,14 +39,19 @@ export function createTextIndex<Item>(
   getFields: (item: Item) => SearchFields,
   synonymGroups: readonly string[][],
 ): TextIndex<Item> {
+  const indexedTerms = new Set<string>();
   const miniSearch = new MiniSearch<SearchFields & { id: number }>({
     fields: ['title', 'keywords', 'summary', 'body'],
     tokenize: tokenizeField,
-    processTerm: listSpellings,
+    processTerm: (word) => {
+      const spellings = listSpellings(word);
+      for (const spelling of spellings) indexedTerms.add(spelling);
+      return spellings;
+    },
     // searchTextIndex looks up one normalized term at a time.
     searchOptions: { tokenize: (term) => [term], processTerm: (term) => term },
   });
-  return { items, getFields, synonymsByTerm: mapSynonyms(synonymGroups), miniSearch };
+  return { items, getFields, synonymsByTerm: mapSynonyms(synonymGroups), indexedTerms, miniSearch };
 }
 
 export function isIndexComplete<Item>({ items, miniSearch }: TextIndex<Item>): boolean {
