@@ -1,10 +1,16 @@
 import { useMemo } from 'react';
-import type { DatedItem } from '../../utils/calendar/datedItem';
-import { listClaimDates } from '../../utils/claims/claimDates';
-import { useClaimPeriods } from './claimQueries';
+import { listClaimDates, type ClaimDate } from '../../utils/claims/claimDates';
+import { useContentQuery } from '../content/contentQueries';
+import { useToday } from '../time/useClockValue';
+import { useStaysQuery } from './stayQueries';
 
 /** The claim dates for the agenda and reminders. The array changes only with a stay, the content or the date. */
-export function useClaimDates(): DatedItem[] {
-  const periods = useClaimPeriods();
-  return useMemo(() => listClaimDates(periods), [periods]);
+export function useClaimDates(): ClaimDate[] {
+  const { allowanceRules } = useContentQuery();
+  const stays = useStaysQuery();
+  const today = useToday();
+  return useMemo(
+    () => stays.flatMap((stay) => listClaimDates(allowanceRules, stay, today)),
+    [allowanceRules, stays, today],
+  );
 }
