@@ -1,3 +1,4 @@
+import { getKeyDateOffsetDays } from '../../src/utils/checklist/dueDate';
 import {
   inputFieldSchema,
   taskSectionSchema,
@@ -9,9 +10,8 @@ import {
 import { checkTaskRules } from './checkTaskRules';
 import type { ContentReader } from './ContentReader';
 
-function getKeyDateOffset({ dueRule }: TaskTemplate): number {
-  const offsetDays = dueRule?.relativeTo === 'keyDate' ? dueRule.offsetDays : dueRule?.fallbackOffsetDays;
-  return offsetDays ?? Number.MAX_SAFE_INTEGER;
+function getSortKey({ dueRule }: TaskTemplate): number {
+  return (dueRule && getKeyDateOffsetDays(dueRule)) ?? Number.MAX_SAFE_INTEGER;
 }
 
 /** The app lists undated tasks in bundle order, so a household without a date still sees a sensible sequence. */
@@ -20,7 +20,7 @@ function sortTemplates(templates: TaskTemplate[], sections: TaskSection[]): Task
   return templates.toSorted(
     (left, right) =>
       sectionIds.indexOf(left.section) - sectionIds.indexOf(right.section) ||
-      getKeyDateOffset(left) - getKeyDateOffset(right),
+      getSortKey(left) - getSortKey(right),
   );
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { HOME_TASK_COUNT } from '../../config/checklistLimits';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { listDueTasks, listUpcomingTasks } from '../../utils/checklist/rankTasks';
@@ -16,6 +16,7 @@ export function TodayTasks(): ReactNode {
   const { tasks } = useChecklist();
   const statusContext = useTaskStatusContext();
   const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: true });
+  const [isExpanded, setIsExpanded] = useState(false);
   const dueTasks = listDueTasks(tasks, statusContext.today);
   const listedTasks = dueTasks.length > 0 ? dueTasks : listUpcomingTasks(tasks, statusContext.today);
 
@@ -37,17 +38,19 @@ export function TodayTasks(): ReactNode {
     );
   }
 
-  const hiddenDueCount = dueTasks.length - HOME_TASK_COUNT;
+  const visibleCount = isExpanded ? Math.max(dueTasks.length, HOME_TASK_COUNT) : HOME_TASK_COUNT;
+  const hiddenDueCount = dueTasks.length - visibleCount;
   return (
     <Section
       title={dueTasks.length > 0 ? 'Today' : 'Up next'}
-      action={{
-        label: hiddenDueCount > 0 ? `${hiddenDueCount} more` : 'All tasks',
-        onPress: () => router.navigate('/checklist'),
-      }}
+      action={
+        hiddenDueCount > 0
+          ? { label: `${hiddenDueCount} more`, onPress: () => setIsExpanded(true) }
+          : { label: 'All tasks', onPress: () => router.navigate('/checklist') }
+      }
     >
       <RowGroup>
-        {listedTasks.slice(0, HOME_TASK_COUNT).map((task) => (
+        {listedTasks.slice(0, visibleCount).map((task) => (
           <TaskRow key={task.id} task={task} statusContext={statusContext} onToggle={toggleTask} />
         ))}
       </RowGroup>

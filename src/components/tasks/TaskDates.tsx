@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
+import { isDeadlineNext } from '../../utils/checklist/dueStatus';
 import { listTaskDateRows } from '../../utils/checklist/listTaskDateRows';
 import type { Task } from '../../utils/checklist/task';
 import { URGENCY_COLORS } from '../checklist/urgencyColors';
@@ -21,6 +23,8 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
   const inputDate = inputField ? (inputDates[inputField.id] ?? null) : null;
   const isOpen = task.state === 'open';
   const dateRows = isOpen ? listTaskDateRows(task, { move: household, inputField, inputDate, today }) : [];
+  const nextDate = isDeadlineNext(task, today) ? task.deadlineDate : task.dueDate;
+  const isKeyDateMissing = household.keyDate === null && task.template?.dueRule?.relativeTo === 'keyDate';
   return (
     <>
       <RowGroup>
@@ -33,6 +37,7 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
             key={label}
             title={label}
             subtitle={explanation}
+            onPress={isKeyDateMissing ? () => router.navigate('/forms/move') : undefined}
             value={
               date !== null && (
                 <View style={styles.date}>
@@ -48,8 +53,8 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
           />
         ))}
       </RowGroup>
-      {isOpen && task.dueDate !== null && (
-        <ClosedDayBanner dueDate={task.dueDate} notBeforeDate={task.notBeforeDate} />
+      {isOpen && nextDate !== null && (
+        <ClosedDayBanner dueDate={nextDate} notBeforeDate={task.notBeforeDate} />
       )}
     </>
   );

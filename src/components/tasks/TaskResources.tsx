@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,6 +6,8 @@ import type { ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
 import type { Task } from '../../utils/checklist/task';
+import { joinDetails } from '../../utils/text/joinDetails';
+import { GuideRow } from '../guides/GuideRow';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
@@ -41,14 +42,8 @@ export function TaskResources({ task }: { task: Task }): ReactNode {
           onPress={() => router.push(`/places/${id}`)}
         />
       ))}
-      {guides.map(({ id, title }) => (
-        <ListRow
-          key={id}
-          icon={BookOpen}
-          title={title}
-          subtitle="Guide"
-          onPress={() => router.push(`/guides/${id}`)}
-        />
+      {guides.map((guide) => (
+        <GuideRow key={guide.id} guide={guide} subtitle={joinDetails(['Guide', guide.summary])} />
       ))}
       <ListRow
         icon={CalendarPlus}

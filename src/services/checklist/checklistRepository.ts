@@ -3,7 +3,9 @@ import type { IsoDate } from '../../utils/calendar/isoDate';
 import { buildChecklist } from '../../utils/checklist/buildChecklist';
 import { entryKeys } from '../../utils/checklist/entryKeys';
 import {
+  customTaskSchema,
   parseEntryValue,
+  stateValueSchema,
   type CustomTask,
   type StateValue,
   type TaskState,
@@ -74,11 +76,36 @@ export function renewInputDate(
   }
 }
 
+/** The assignee decides which entry holds a task's state, so a change to or from `each` must carry it over. */
+function copyTaskState(
+  dependencies: EntryDependencies,
+  source: TaskReference,
+  destination: TaskReference,
+): void {
+  const { deviceId } = requireProfile(dependencies.database);
+  const value = parseEntryValue(
+    findEntry(dependencies.database, getTaskStateKey(source, deviceId)),
+    stateValueSchema,
+  );
+  if (value) writeEntry(dependencies, getTaskStateKey(destination, deviceId), value);
+}
+
 export function saveCustomTask(
   dependencies: EntryDependencies,
   { taskId, definition }: CustomTaskChange,
 ): LimitedWriteResult {
-  return writeEntryWithinLimit(dependencies, entryKeys.getDefinitionKey(taskId), definition);
+  const { database } = dependencies;
+  const definitionKey = entryKeys.getDefinitionKey(taskId);
+  const previousAssignee = parseEntryValue(findEntry(database, definitionKey), customTaskSchema)?.assignee;
+  const result = writeEntryWithinLimit(dependencies, definitionKey, definition);
+  if (result === 'saved' && previousAssignee) {
+    copyTaskState(
+      dependencies,
+      { id: taskId, assignee: previousAssignee },
+      { id: taskId, assignee: definition.assignee },
+    );
+  }
+  return result;
 }
 
 /** Also erases the task's notes. Returns what restoreCustomTask needs to undo the deletion. */

@@ -14,7 +14,11 @@ function saveCatchUpSnapshot(
 ): void {
   const tasks = readChecklist(dependencies.database, content)?.tasks ?? [];
   const closedTasks = tasks.filter((task) => task.template && !isOpenForAnyone(task));
-  const catchUp: CatchUp = { closedTaskIds: closedTasks.map((task) => task.id), isReviewed };
+  const catchUp: CatchUp = {
+    closedTaskIds: closedTasks.map((task) => task.id),
+    isReviewed,
+    snapshotDate: getToday(dependencies.clock),
+  };
   writeEntry(dependencies, entryKeys.catchUp, catchUp);
 }
 
@@ -26,12 +30,11 @@ export function saveHousehold(
 ): void {
   const storedHousehold = parseHousehold(indexEntries(listEntries(dependencies.database)));
   if (storedHousehold && areAnswersEqual(storedHousehold, answers)) return;
-  const move: Move = {
-    phase: answers.phase,
-    keyDate: answers.keyDate,
-    planStartDate: getToday(dependencies.clock),
-  };
-  writeEntry(dependencies, entryKeys.move, move);
+  const { phase, keyDate } = answers;
+  if (phase !== storedHousehold?.phase || keyDate !== storedHousehold.keyDate) {
+    const move: Move = { phase, keyDate, planStartDate: getToday(dependencies.clock) };
+    writeEntry(dependencies, entryKeys.move, move);
+  }
   writeEntry(dependencies, entryKeys.status, answers.status);
   writeEntry(dependencies, entryKeys.details, answers.details);
   saveCatchUpSnapshot(dependencies, content, false);

@@ -33,6 +33,14 @@ export function listConsecutiveDates(startDate: IsoDate, dayCount: number): IsoD
   return Array.from({ length: dayCount }, (_, dayIndex) => addCalendarDays(startDate, dayIndex));
 }
 
+export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left > right ? left : right;
+}
+
+export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left < right ? left : right;
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekdayIndex(date: IsoDate): number {
   return new Date(date).getUTCDay();

@@ -26,6 +26,7 @@ function describePartnerState({ state, partnerState }: Task, partnerName: string
 function describeWaitReason(task: Task, today: IsoDate): string | null {
   if (task.notBeforeDate && isBeforeFirstValidDate(task, today))
     return `Not before ${formatShortDate(task.notBeforeDate, today)}`;
+  if (task.blockerTitles.length === 1) return `First: ${task.blockerTitles[0]}`;
   if (isBlocked(task)) return `Waits for ${formatCount(task.blockerTitles.length, 'task')}`;
   return task.dueDate === null && task.template?.dueRule?.relativeTo === 'inputDate'
     ? 'Needs a date from you'

@@ -13,6 +13,11 @@ export function calculateDueDate(rule: DueRule, dates: TaskDates): IsoDate | nul
   return addCalendarDays(monthDate, rule.offsetDays);
 }
 
+/** Returns undefined for a rule that counts only from an input date. */
+export function getKeyDateOffsetDays(rule: DueRule): number | undefined {
+  return rule.relativeTo === 'keyDate' ? rule.offsetDays : rule.fallbackOffsetDays;
+}
+
 function applyOffset(baseDate: IsoDate | null, offsetDays: number | undefined): IsoDate | null {
   return baseDate === null || offsetDays === undefined ? null : addCalendarDays(baseDate, offsetDays);
 }

@@ -11,6 +11,15 @@ export function isDeadlineNext({ dueDate, deadlineDate }: TaskSchedule, today: I
   return deadlineDate !== null && dueDate !== null && (dueDate === deadlineDate || dueDate < today);
 }
 
+/** True for a passed suggestion that the plan could give no day after its first. It never counts as overdue. */
+export function isBacklogSuggestion(
+  { dueDate, isBeforePlanStart }: TaskSchedule,
+  today: IsoDate,
+  planStartDate: IsoDate,
+): boolean {
+  return isBeforePlanStart && dueDate !== null && dueDate <= planStartDate && dueDate < today;
+}
+
 function describeDeadline(deadlineDate: IsoDate, today: IsoDate): DueStatus {
   const remainingDayCount = countDaysBetween(today, deadlineDate);
   const dateText = formatShortDate(deadlineDate, today);
@@ -31,8 +40,7 @@ export function describeDueStatus(
   if (deadlineDate !== null && isDeadlineNext(task, today)) {
     return describeDeadline(deadlineDate, today);
   }
-  // A missed deadline pulled this suggestion before the plan's start; the user never had that date to meet.
-  if (task.isBeforePlanStart && dueDate < planStartDate)
+  if (isBacklogSuggestion(task, today, planStartDate))
     return { text: 'As soon as you can', urgency: 'normal' };
   if (dueDate < today) {
     return { text: `${formatCount(countDaysBetween(dueDate, today), 'day')} overdue`, urgency: 'overdue' };

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isoDateSchema } from '../calendar/isoDate';
+import { getLaterDate, isoDateSchema } from '../calendar/isoDate';
 import { assigneeSchema } from '../content/taskSchema';
 import type { Entry } from '../sync/entry';
 import { entryKeys } from './entryKeys';
@@ -22,6 +22,8 @@ export const catchUpSchema = v.object({
   /** The tasks that were closed when the plan was made. A snapshot, so later check-offs move no date. */
   closedTaskIds: v.array(v.string()),
   isReviewed: v.boolean(),
+  /** Restarts the plan without rewriting the move entry, which could overwrite the partner's new date. */
+  snapshotDate: isoDateSchema,
 });
 
 export type StateValue = v.InferOutput<typeof stateValueSchema>;
@@ -52,5 +54,7 @@ export function parseHousehold(entryIndex: EntryIndex): Household | null {
   const status = parseEntryValue(entryIndex.get(entryKeys.status), statusSchema);
   if (!move || !status) return null;
   const details = parseEntryValue(entryIndex.get(entryKeys.details), householdDetailsSchema) ?? {};
-  return { ...move, status, details };
+  const snapshotDate = parseEntryValue(entryIndex.get(entryKeys.catchUp), catchUpSchema)?.snapshotDate;
+  const planStartDate = getLaterDate(move.planStartDate, snapshotDate ?? move.planStartDate);
+  return { ...move, planStartDate, status, details };
 }

@@ -4,7 +4,7 @@ import { formatCount } from '../text/formatCount';
 import { getKeyEvent } from './countdown';
 import { describeDueRule } from './describeDueRule';
 import { calculateDueDate } from './dueDate';
-import { isDeadlineNext, type DueStatus } from './dueStatus';
+import { isBacklogSuggestion, isDeadlineNext, type DueStatus } from './dueStatus';
 import type { Move } from './household';
 import type { Task } from './task';
 
@@ -46,10 +46,10 @@ function explainSuggestedDate(task: Task, context: TaskDateContext): string | nu
 }
 
 function createSuggestionRow(task: Task, dueDate: IsoDate, context: TaskDateContext): TaskDateRow {
-  if (task.isBeforePlanStart && dueDate < context.move.planStartDate) {
+  if (isBacklogSuggestion(task, context.today, context.move.planStartDate)) {
     return {
       label: 'As soon as you can',
-      explanation: 'A task whose deadline has passed waits for this one',
+      explanation: 'Its usual date came before you started',
       date: null,
       status: null,
     };

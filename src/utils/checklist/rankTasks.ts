@@ -1,4 +1,5 @@
 import type { IsoDate } from '../calendar/isoDate';
+import { getKeyDateOffsetDays } from './dueDate';
 import type { Task } from './task';
 
 export function isBlocked(task: Task): boolean {
@@ -18,11 +19,24 @@ function sortByRank(tasks: Task[], getRank: (task: Task) => number): Task[] {
   return tasks.sort((left, right) => getRank(left) - getRank(right));
 }
 
+function getDueRank(task: Task): number {
+  if (task.deadlineDate) return isBlocked(task) ? 1 : 0;
+  if (isBlocked(task)) return task.template?.isTimeCritical ? 4 : 5;
+  return task.template?.isTimeCritical ? 2 : 3;
+}
+
+/** True while the key date is unknown for a task that can only be done close to it or after it. */
+function needsKeyDate({ template, dueDate }: Task): boolean {
+  if (dueDate !== null || !template?.dueRule) return false;
+  const offsetDays = getKeyDateOffsetDays(template.dueRule);
+  return offsetDays !== undefined && (offsetDays >= 0 || template.notBeforeOffsetDays !== undefined);
+}
+
 /** Returns the open tasks due on or before `today`: deadlines first, then unblocked before blocked. */
 export function listDueTasks(tasks: readonly Task[], today: IsoDate): Task[] {
   return sortByRank(
     tasks.filter((task) => task.state === 'open' && isDue(task, today)),
-    (task) => (task.deadlineDate ? 0 : 2) + (isBlocked(task) ? 1 : 0),
+    getDueRank,
   );
 }
 
@@ -30,6 +44,6 @@ export function listDueTasks(tasks: readonly Task[], today: IsoDate): Task[] {
 export function listUpcomingTasks(tasks: readonly Task[], today: IsoDate): Task[] {
   return sortByRank(
     tasks.filter((task) => task.state === 'open' && !isDue(task, today)),
-    (task) => (isBlocked(task) || isBeforeFirstValidDate(task, today) ? 1 : 0),
+    (task) => (isBlocked(task) || isBeforeFirstValidDate(task, today) || needsKeyDate(task) ? 1 : 0),
   );
 }

@@ -31,3 +31,9 @@ test('a suggestion pulled before the plan’s start is not overdue', () => {
 
   expect(status).toEqual({ text: 'As soon as you can', urgency: 'normal' });
 });
+
+test('a passed suggestion on the plan’s first day is not overdue the next morning', () => {
+  const status = describeDueStatus({ ...SUGGESTION, isBeforePlanStart: true }, '2027-05-31', '2027-05-30');
+
+  expect(status.text).toBe('As soon as you can');
+});

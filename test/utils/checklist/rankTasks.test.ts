@@ -32,3 +32,21 @@ test('ranks an upcoming task last until its "not before" date', () => {
 
   expect(listIds(listUpcomingTasks(tasks, '2027-05-01'))).toEqual(['other', 'certificate']);
 });
+
+test('ranks a time-critical suggestion above an older one', () => {
+  const tasks = buildTasks([
+    createTemplate('older', { keyOffset: -9 }),
+    createTemplate('notice', { keyOffset: 0, isTimeCritical: true }),
+  ]);
+
+  expect(listIds(listDueTasks(tasks, '2027-06-15'))).toEqual(['notice', 'older']);
+});
+
+test('ranks a task for after arrival last while there is no key date', () => {
+  const tasks = buildTasks(
+    [createTemplate('after', { keyOffset: 2 }), createTemplate('before', { keyOffset: -30 })],
+    { move: { keyDate: null } },
+  );
+
+  expect(listIds(listUpcomingTasks(tasks, '2027-05-01'))).toEqual(['before', 'after']);
+});

@@ -102,7 +102,10 @@ describe('short notice', () => {
   });
 
   test('gives the days of tasks closed in the catch-up review to the remaining ones', () => {
-    const values = { ...doneValues, 'household/catchUp': { closedTaskIds: ['a', 'b'], isReviewed: true } };
+    const values = {
+      ...doneValues,
+      'household/catchUp': { closedTaskIds: ['a', 'b'], isReviewed: true, snapshotDate: '2027-05-11' },
+    };
 
     expect(findTask(buildTasks(templates, { move, values }), 'c').dueDate).toBe('2027-05-11');
   });
