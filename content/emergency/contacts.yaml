@@ -222,7 +222,7 @@
   label: TRICARE Overseas (International SOS)
   phone: '+442087628384'
   group: support
-  whenToCall: Prime members call before urgent care off base. If admitted, call within 24 hours or the next workday. Emergencies need no approval.
+  whenToCall: Prime members call before urgent care off base. Report a hospital stay within 24 hours, or by the next workday. Emergencies need no approval.
   keywords: [health insurance]
   sourceIds: [tricare-isos, isos2]
 

@@ -16,7 +16,12 @@ export function MapControls({ isLocating, onLocate, onZoom }: MapControlsProps):
       <IconButton icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
       <IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
       {isLocating ? (
-        <ActivityIndicator aria-label="Finding you" color={colors.primary} style={styles.progress} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Finding you"
+          color={colors.primary}
+          style={styles.progress}
+        />
       ) : (
         <IconButton icon={LocateFixed} label="Show my location" onPress={onLocate} />
       )}

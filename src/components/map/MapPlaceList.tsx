@@ -39,9 +39,11 @@ export function MapPlaceList({
   return (
     <View style={[styles.panel, !isExpanded && styles.collapsedPanel]}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="label" style={styles.title}>
-          {title}
-        </AppText>
+        <View aria-live="polite" style={styles.title}>
+          <AppText role="heading" variant="label">
+            {title}
+          </AppText>
+        </View>
         {onClearSelection && (
           <IconButton icon={X} variant="plain" label="List all places in view" onPress={onClearSelection} />
         )}

@@ -58,5 +58,5 @@ export function PlaceHours({ place }: { place: Place }): ReactNode {
 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  hours: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  hours: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });
