@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  text: { flexGrow: 1, flexBasis: '60%' },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusText: { flex: 1 },
 });

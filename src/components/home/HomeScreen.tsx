@@ -59,8 +59,8 @@ export function HomeScreen(): ReactNode {
       <NotificationPermissionBanner />
       <HolidayAlert />
       <PlanPrompt />
-      <TodayTasks />
       <LetterHighlights />
+      <TodayTasks />
       <ClaimHighlights />
       <NextAppointments />
       <FeatureTiles />

@@ -53,7 +53,7 @@ export function PlanPrompt(): ReactNode {
         <ListRow
           icon={House}
           title="Settled in?"
-          subtitle="Switch to “Living here” for renewals. Open deadlines with a date you entered come along."
+          subtitle="Switch to “Living here” for renewals. Open deadlines come along."
           onPress={openMoveForm}
         />
       </RowGroup>

@@ -9,6 +9,7 @@ import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { useSheetForm } from '../ui/form/useSheetForm';
 import { KEY_DATE_LABELS, PHASE_OPTIONS, STATUS_OPTIONS } from './householdOptions';
+import { PhaseChangeWarning } from './PhaseChangeWarning';
 
 export function MoveFormScreen(): ReactNode {
   const { household } = useChecklist();
@@ -19,8 +20,11 @@ export function MoveFormScreen(): ReactNode {
   });
 
   function changePhase(phase: Phase): void {
-    // The stored date belongs to the stored phase: an arrival date must not become a departure date.
-    form.updateValues({ phase, keyDate: phase === household.phase ? household.keyDate : null });
+    // An arrival date must not become a departure date.
+    form.updateValues({
+      phase,
+      keyDate: getKeyEvent(phase) === getKeyEvent(household.phase) ? household.keyDate : null,
+    });
   }
 
   return (
@@ -45,6 +49,7 @@ export function MoveFormScreen(): ReactNode {
         options={STATUS_OPTIONS}
         {...form.getControlProps('status')}
       />
+      <PhaseChangeWarning phase={form.values.phase} keyDate={form.values.keyDate} />
       <Banner
         icon={ListChecks}
         tone="primary"

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   controls: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   dateButton: {
     flexShrink: 1,

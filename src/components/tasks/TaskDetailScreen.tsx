@@ -17,6 +17,7 @@ import { SourceNote } from '../ui/SourceNote';
 import { CustomTaskActions } from './CustomTaskActions';
 import { TaskActions } from './TaskActions';
 import { TaskDates } from './TaskDates';
+import { TaskLetters } from './TaskLetters';
 import { TaskLinkSection } from './TaskLinkSection';
 import { TaskNotes } from './TaskNotes';
 import { TaskResources } from './TaskResources';
@@ -49,6 +50,7 @@ export function TaskDetailScreen({ taskId }: { taskId: string }): ReactNode {
       </AppText>
       <TaskStateBanner task={task} />
       <TaskDates task={task} />
+      <TaskLetters taskId={task.id} />
       {template?.offeredDays !== undefined && (
         <Banner icon={CalendarClock} tone="primary" title="When:" message={template.offeredDays} />
       )}

@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  // No flexShrink: Yoga would then ignore flexBasis, and the row would never wrap.
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -21,7 +21,7 @@ export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowP
       icon={icon}
       value={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.paper}

@@ -51,6 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '65%', paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.md },
   action: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

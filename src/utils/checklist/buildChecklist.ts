@@ -53,7 +53,7 @@ function isOnChecklist(template: TaskTemplate, context: BuildContext): boolean {
   const { household, inputDates } = context;
   const isInPhase =
     template.phases.includes(household.phase) ||
-    (isEarlierPhaseDeadline(template, household.phase, inputDates) && wasOpenAtPlanStart(template, context));
+    (isEarlierPhaseDeadline(template, household, inputDates) && wasOpenAtPlanStart(template, context));
   return isInPhase && matchesHousehold(template, household);
 }
 

@@ -10,7 +10,7 @@ export const statusSchema = v.picklist(STATUSES);
 
 export const moveSchema = v.object({
   phase: phaseSchema,
-  /** The arrival date when incoming, the departure date when outbound. */
+  /** The departure date when outbound, otherwise the arrival date. */
   keyDate: v.nullable(isoDateSchema),
   /** The date on which the plan was made. Suggested dates before it are rescheduled from it. */
   planStartDate: isoDateSchema,

@@ -1,5 +1,5 @@
 import type { TaskTemplate } from '../content/taskSchema';
-import { PHASES, type Household, type HouseholdDetails, type Phase } from './household';
+import { PHASES, type Household, type HouseholdDetails, type Move } from './household';
 
 /** Ignores the phase. An unanswered household question matches every template. */
 export function matchesHousehold(template: TaskTemplate, { status, details }: Household): boolean {
@@ -10,18 +10,23 @@ export function matchesHousehold(template: TaskTemplate, { status, details }: Ho
   );
 }
 
-/** True for a deadline of a phase before `phase` that counts from a date in `inputDates`. */
+/**
+ * True for a deadline of an earlier phase that counts from an entered date. A settled household that still has
+ * its arrival date keeps every incoming deadline.
+ */
 export function isEarlierPhaseDeadline(
   template: TaskTemplate,
-  phase: Phase,
+  { phase, keyDate }: Move,
   inputDates: Record<string, string>,
 ): boolean {
+  if (!template.isDeadline) return false;
+  const phaseIndex = PHASES.indexOf(phase);
+  if (!template.phases.some((templatePhase) => PHASES.indexOf(templatePhase) < phaseIndex)) return false;
+  if (phase === 'settled' && keyDate !== null) return true;
   return (
-    template.isDeadline &&
     template.dueRule?.relativeTo === 'inputDate' &&
     template.inputField !== undefined &&
-    template.inputField in inputDates &&
-    template.phases.some((templatePhase) => PHASES.indexOf(templatePhase) < PHASES.indexOf(phase))
+    template.inputField in inputDates
   );
 }
 

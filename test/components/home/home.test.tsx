@@ -99,6 +99,22 @@ describe('Settings', () => {
     expect(tasks.find(({ id }) => id === 'start-housing-allowance').dueDate).toBe('2027-04-04');
   });
 
+  test('keeps a deadline counted from arrival after a change to settled', async () => {
+    const dependencies = await createTestDependencies({ household: { keyDate: '2026-12-01' } });
+
+    const { tasks } = await changePhase(dependencies, 'Living here');
+
+    expect(tasks.find(({ id }) => id === 'confirm-family-tricare-plan').dueDate).toBe('2027-03-01');
+  });
+
+  test('warns about the open tasks that a phase change hides', async () => {
+    await renderApp(await createTestDependencies({ household: {} }), '/forms/move');
+
+    await pressControl('radio', 'Living here');
+
+    expect(screen.getByText(/^This hides \d+ open tasks\.$/)).toBeOnTheScreen();
+  });
+
   test('does not reuse the arrival date as the departure date', async () => {
     const dependencies = await createTestDependencies({ household: { keyDate: '2026-12-01' } });
 

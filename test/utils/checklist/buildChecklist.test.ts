@@ -34,6 +34,15 @@ describe('phase change', () => {
     expect(findTask(tasks, 'allowance').deadlineDate).toBe('2027-05-30');
   });
 
+  test.each([
+    ['settled', ['insurance']],
+    ['outbound', []],
+  ])('in phase %s, the deadlines counted from arrival are %j', (phase, expectedIds) => {
+    const template = createTemplate('insurance', { phases: ['incoming'], keyOffset: 90, isDeadline: true });
+
+    expect(listIds(buildTasks([template], { move: { phase } }))).toEqual(expectedIds);
+  });
+
   test('drops a deadline whose date was never entered', () => {
     expect(buildTasks([allowance], { move })).toEqual([]);
   });
