@@ -55,7 +55,7 @@
   name: Brown bin
   germanName: Biotonne
   instructions: Food scraps and yard waste. Wrap them in newspaper if you like, but never in plastic.
-  sourceIds: [county-flyer, ka-basewaste]
+  sourceIds: [county-flyer, ka-basewaste, gaco-waste]
   items:
     - name: Bread
     - name: Coffee grounds and tea bags
@@ -73,6 +73,7 @@
     - name: Leaves
     - name: Meat and fish scraps
       keywords: [chicken, sausage]
+      note: Cooked only. Raw meat and fish go in the gray or black bin.
     - name: Paper towels with food on them
       keywords: [kitchen roll]
 
