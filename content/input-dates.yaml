@@ -14,7 +14,7 @@
   eventName: expiry
   isRecurring: true
 - id: forces-license-expiry
-  label: Earliest US forces license expiry
+  label: Earliest US Forces license expiry
   eventName: expiry
   isRecurring: true
 - id: stateside-license-expiry

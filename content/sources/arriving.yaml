@@ -87,9 +87,6 @@
   publisher: campingandtrekking.com (personal blog)
   title: KMC UTAP Process
   url: https://campingandtrekking.com/kmc-utap-process/
-- id: community
-  publisher: Unofficial community project on GitHub (weak; not for display as a source)
-  title: Checklist for DoD civilians moving to the KMC
 - id: dd1617
   publisher: blanker.org (secondary)
   title: DD Form 1617
@@ -123,11 +120,6 @@
   title: What changed on 22 April for non-commercial pet movement
   url: https://anilogistic.com/newsen/tpost/mm8dfcpsi1-what-changed-on-22-april-for-non-commerc
   date: '2026'
-- id: eu-pets
-  publisher: Politis, reporting a European Commission release
-  title: New rules for pets traveling in the EU
-  url: https://en.politis.com.cy/globe/globe-europe/999958/new-rules-for-pets-traveling-in-the-eu
-  date: 2026-04
 - id: fab-license
   publisher: 41st Field Artillery Brigade
   title: US, International, and USAREUR Licenses
@@ -198,10 +190,6 @@
   title: HundVerbrEinfG §2
   url: https://github.com/kmein/gesetze
   date: 2026-12-25
-- id: mi-checkin
-  publisher: DoD MilitaryINSTALLATIONS (former site)
-  title: Check-in Procedures (Grafenwoehr)
-  url: http://www.militaryinstallations.dod.mil/MOS/f?p=MI:CONTENT:0::::P4_INST_ID,P4_CONTENT_TITLE,P4_CONTENT_EKMT_ID,P4_CONTENT_DIRECTORY:1570,Check-in%20Procedures,30.90.30.30.120.0.0.0.0,11
 - id: mos-claim
   publisher: Military OneSource
   title: Filing a Claim After Your PCS Shipment is Delivered
@@ -219,10 +207,6 @@
   publisher: Military OneSource
   title: Sponsorship (Ansbach page)
   url: https://installations.militaryonesource.mil/military-installation/ansbach-united-states-army-garrison/base-essentials/sponsorship
-- id: movers-2026
-  publisher: Movers for America (trade group)
-  title: Rule Changes & Real Voices
-  url: https://moversforamerica.com/rule-changes-real-voices
 - id: pov-prep
   publisher: A-1 Auto Transport (commercial)
   title: Shipping a POV to Germany
@@ -259,11 +243,6 @@
   publisher: Ramstein Air Base
   title: Passports & ID cards
   url: https://www.ramstein.af.mil/About/Fact-Sheets/Display/Article/303618/passports-id-cards/
-- id: r-petfee
-  publisher: Ramstein Air Base (archived)
-  title: Examination fee implemented for incoming pets
-  url: https://webarchive.library.unt.edu/web/20130214140344/http://www.ramstein.af.mil/news/story.asp?id=123332847
-  date: 2013-01-17
 - id: r-rop
   publisher: Ramstein Air Base
   title: Ramstein Out-Processing (ROP)
@@ -293,10 +272,6 @@
   publisher: Spangdahlem Air Base
   title: Getting your Driver's License
   url: https://www.spangdahlem.af.mil/About-Us/Fact-Sheets/Display/Article/293528/getting-your-drivers-license/
-- id: spang-pets
-  publisher: Spangdahlem Air Base
-  title: Bringing your pet
-  url: https://www.spangdahlem.af.mil/About-Us/Fact-Sheets/Display/Article/293553/bringing-your-pet/
 - id: spang-reg
   publisher: Spangdahlem Air Base
   title: SFS breaks down vehicle registration procedures
@@ -317,14 +292,6 @@
   publisher: Stripes Europe
   title: Getting a ride in Germany
   url: https://europe.stripes.com/pcs/getting-ride-germany
-- id: stu-cpf
-  publisher: USAG Stuttgart
-  title: Central Processing Facility
-  url: https://home.army.mil/stuttgart/my-garrison/all-services/central-processing-facility
-- id: stu-housing
-  publisher: USAG Stuttgart
-  title: Housing services
-  url: https://home.army.mil/stuttgart/index.php/my-garrison/all-services/HSO
 - id: stu-passport
   publisher: Stuttgart Citizen (USAG Stuttgart)
   title: Do you have the passports you need to travel?

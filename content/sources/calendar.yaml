@@ -1,6 +1,6 @@
 - id: lftg
   publisher: Rhineland-Palatinate, via Lexaris
-  title: Feiertagsgesetz (section 2 also read at anwalt24.de/gesetze/lftg/2)
+  title: Feiertagsgesetz
   url: https://lexaris.de/book/version/documentflat/head/1324447
   date: 2023-06-13
 - id: lftg2
@@ -13,17 +13,13 @@
   title: Ladenöffnungsgesetz, section 3
   url: http://landesrecht.rlp.de/jportal/portal/t/f5x/page/bsrlpprod.psml?pid=Dokumentanzeige&showdoccase=1&js_peid=Trefferliste&documentnumber=2&numberofresults=2&fromdoctodoc=yes&doc.id=jlr-L%C3%96GRPpP3
   date: 2006-11-21
-- id: mdi
-  publisher: State interior ministry
-  title: Sonn- und Feiertagsrecht
-  url: https://mdi.rlp.de/de/unsere-themen/buerger-und-staat/verfassung-und-verwaltung/sonn-und-feiertagsrecht/
 - id: bm
   publisher: Bruchmühlbach-Miesau municipality
   title: Ladenöffnungszeiten einhalten
   url: https://bruchmuehlbach-miesau.de/buergerservice/leistungen/RLP:entry:156873/ladenoeffnungszeiten-einhalten
 - id: dh
   publisher: date-holidays (ISC and CC BY-SA 4.0)
-  title: Version 3.39.2
+  title: Holiday data, version 3.39.2
 - id: usc
   publisher: U.S. Bankruptcy Court, Western Oklahoma
   title: Holidays

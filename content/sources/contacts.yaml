@@ -92,10 +92,6 @@
   publisher: Kaiserslautern American
   title: October is Domestic Violence Awareness Month
   url: https://kaiserslauternamerican.com/october-is-domestic-violence-awareness-month
-- id: ka-er
-  publisher: Kaiserslautern American
-  title: In case of emergency, be prepared
-  url: https://kaiserslauternamerican.com/?p=7800
 - id: ka-chap
   publisher: Kaiserslautern American
   title: Spiritual maintenance supports Airmen
@@ -130,10 +126,6 @@
   publisher: Stuttgart Citizen
   title: Call SOS before getting urgent care off post
   url: https://www.stuttgartcitizen.com/news/call-sos-before-getting-urgent-care-off-post/
-- id: isos3
-  publisher: Herald Union
-  title: Know what to do in case of emergency
-  url: https://www.herald-union.com/know-what-to-do-in-case-of-emergency/
 - id: nal
   publisher: Regional Health Command Europe, in Bavarian News
   title: Coronavirus update for Europe
@@ -166,4 +158,4 @@
   date: 2026-08
 - id: lists
   publisher: Various, unofficial
-  title: Help-line lists inside unrelated public software projects, read in excerpt
+  title: Public lists of help lines

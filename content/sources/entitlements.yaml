@@ -103,10 +103,6 @@
   publisher: State Department
   title: Foreign Transfer Allowance
   url: https://aoprals.state.gov/content.asp?content_id=161&menu_id=75
-- id: dos-tqsa
-  publisher: State Department
-  title: Temporary Quarters Subsistence Allowance
-  url: https://aoprals.state.gov/content.asp?content_id=154&menu_id=75
 - id: dssr120
   publisher: State Department
   title: DSSR 120, sections 121-122
@@ -134,21 +130,11 @@
   title: TLA FAQ
   url: https://www.travel.dod.mil/Support/ALL-FAQs/Article/2996319/temporary-lodging-allowance/
   date: 2022-04-11
-- id: dtmo-tle
-  publisher: DTMO (copy)
-  title: Computing Temporary Lodging Expenses
-  url: https://5y1.org/info/get-calculator-on-desktop_3_9c6d3d.html
-  date: 2014-10-01
 - id: dtmo-tqse
   publisher: DTMO
   title: Temporary Quarters Subsistence Expenses FAQ
   url: https://travel.dod.mil/Support/ALL-FAQs/Article/3861971/temporary-quarters-subsistence-expenses
   date: 2024-08-05
-- id: fg-1372
-  publisher: Finanzgericht Rheinland-Pfalz (copy)
-  title: Judgment 3 K 1372/20
-  url: https://iww.de/lgp/quellenmaterial/id/232419
-  date: 2022-09-27
 - id: fg-1414
   publisher: Finanzgericht Rheinland-Pfalz (copy)
   title: Judgment 3 K 1414/20
@@ -192,10 +178,6 @@
   title: New Inconvenience Claim Form and Process
   url: https://www.iamovers.org/NewsEvents/NewsDetail.aspx?ItemNumber=8203
   date: 2022-06-10
-- id: inconv
-  publisher: PCS Like a Pro
-  title: Understanding the Inconvenience Claim
-  url: https://www.pcslikeapro.org/post/understanding-the-inconvenience-claim
 - id: irs516
   publisher: IRS
   title: Publication 516
@@ -205,10 +187,6 @@
   publisher: Kaiserslautern American
   title: Air Force overseas finances
   url: https://www.kaiserslauternamerican.com/air-force-overseas-finances/
-- id: ka-hbb2
-  publisher: Kaiserslautern American
-  title: Article on home-business rules
-  url: https://kaiserslauternamerican.com/?p=13187
 - id: ka-tax
   publisher: Kaiserslautern American
   title: 'Ask an attorney: German taxes'
@@ -282,10 +260,6 @@
   publisher: Defense Civilian Personnel Advisory Service
   title: NAF evacuation guidance
   url: https://www.dcpas.osd.mil/BWN/NAFEvacuation
-- id: navy-1
-  publisher: US Navy training manual (copy)
-  title: Computation of TLA Entitlement
-  url: http://navyadministration.tpub.com/14061/css/14061_145.htm
 - id: navy-2
   publisher: US Navy training manual (copy)
   title: Sample TLA computation, figure 8-8
@@ -294,23 +268,6 @@
   publisher: US Navy training manual (copy)
   title: Storage and unaccompanied baggage
   url: https://navyadministration.tpub.com/14214/css/Transportation-Of-Unaccompanied-Baggage-301.htm
-- id: old-75
-  publisher: USAG Wiesbaden
-  title: Claims Office
-  url: https://home.army.mil/wiesbaden/about/Garrison/legal-office/claims-office
-- id: opm-20
-  publisher: Office of Personnel Management
-  title: Claim decision 25-0020
-  url: https://www.opm.gov/policy-data-oversight/pay-leave/claim-decisions/compensation-leave/claims/2025/25-0020
-  date: 2025-08-21
-- id: pet-4000
-  publisher: Association of the US Navy
-  title: DoD pet relocations
-  url: https://www.ausn.org/post/dod-pet-relocations
-- id: ram-entry
-  publisher: Ramstein Air Base
-  title: Space-A Travel To and From Germany
-  url: https://www.ramstein.af.mil/About/Fact-Sheets/Article/303891/space-a-travel-to-and-from-germany/
 - id: ram-fin
   publisher: Ramstein Air Base
   title: Finance
@@ -393,10 +350,6 @@
   title: Title 5, sections 5722, 5724, 5923, 5924, 5927, 6305
   url: https://github.com/codexstanford/markdonw-chunck-of-the-usa-code
   date: 2023-04
-- id: utap
-  publisher: Army MWR Stuttgart
-  title: Utility Tax Avoidance
-  url: https://stuttgart.armymwr.com/programs/utap
 - id: vat-ram
   publisher: 86th Force Support Squadron
   title: VAT Office

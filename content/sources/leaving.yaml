@@ -98,7 +98,7 @@
   date: 2017-03-29
 - id: rp-out
   publisher: USAG Rheinland-Pfalz (third-party copy)
-  title: Out-Processing Briefing (another edition)
+  title: Out-Processing Briefing
   url: https://fdocuments.us/document/usag-rheinland-pfalz-usag-rheinland-pfalz-out-a-service-members-who-receive-their.html
 - id: rp-out17
   publisher: USAG Rheinland-Pfalz (third-party copy)

@@ -7,11 +7,6 @@
   title: 'MWR Central: tax relief programs'
   url: https://ansbach.armymwr.com/programs/mwr-central
   date: '2022'
-- id: army-dui
-  publisher: US Army
-  title: Don't let a DUI make your tour in Germany a bad trip
-  url: https://www.army.mil/article/232252/dont_let_a_dui_make_your_tour_in_germany_a_bad_trip
-  date: 2020-01-31
 - id: army-energy
   publisher: US Army
   title: Preparing for rising energy costs
@@ -30,11 +25,6 @@
   title: Several cities in Germany join list of restricted emissions zones
   url: http://www.eur.army.mil/news/2013/20130208_Umweltzonen.html
   date: 2013-02-08
-- id: bav-fuel
-  publisher: Bavarian News (USAG Bavaria)
-  title: How to get a fuel ration card for your rental vehicle
-  url: https://www.bavariannews.com/blog/2016/04/04/how-to-get-a-fuel-ration-card-for-your-rental-vehicle/
-  date: 2016-04-04
 - id: bav-tvfee
   publisher: Bavarian News (USAG Bavaria)
   title: All you need to know about the German TV tax
@@ -92,10 +82,6 @@
   publisher: Kaiserslautern American
   title: Air out your house
   url: https://kaiserslauternamerican.com/air-out-your-house
-- id: ka-apo
-  publisher: Kaiserslautern American
-  title: 'Customs: Many items cannot be shipped via Army post system'
-  url: https://kaiserslauternamerican.com/customs-many-items-cannot-be-shipped-via-army-post-system
 - id: ka-basewaste
   publisher: Kaiserslautern American
   title: Proper recycling in KMC housing areas

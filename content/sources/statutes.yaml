@@ -1,16 +1,6 @@
-- id: law-bgb
-  publisher: German federal law (consolidated copy of gesetze-im-internet.de)
-  title: Bürgerliches Gesetzbuch (BGB)
-  url: https://github.com/kmein/gesetze
-  date: 2026-12-25
 - id: law-bkatv
   publisher: German federal law (consolidated copy of gesetze-im-internet.de)
   title: Bußgeldkatalog-Verordnung, items 11.3.1 to 11.3.10
-  url: https://github.com/kmein/gesetze
-  date: 2026-12-25
-- id: law-energy
-  publisher: German federal law (consolidated copy of gesetze-im-internet.de)
-  title: Energiewirtschaftsgesetz (EnWG) on moving and final bills; StromGVV §20
   url: https://github.com/kmein/gesetze
   date: 2026-12-25
 - id: law-noise
@@ -46,16 +36,6 @@
 - id: law-stvzo
   publisher: German federal law (consolidated copy of gesetze-im-internet.de)
   title: Straßenverkehrs-Zulassungs-Ordnung (StVZO)
-  url: https://github.com/kmein/gesetze
-  date: 2026-12-25
-- id: law-tkg
-  publisher: German federal law (consolidated copy of gesetze-im-internet.de)
-  title: Telekommunikationsgesetz (TKG)
-  url: https://github.com/kmein/gesetze
-  date: 2026-12-25
-- id: law-trzollg
-  publisher: German federal law (consolidated copy of gesetze-im-internet.de)
-  title: Truppenzollgesetz (TrZollG)
   url: https://github.com/kmein/gesetze
   date: 2026-12-25
 - id: law-trzollv
