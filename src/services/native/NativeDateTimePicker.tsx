@@ -1,23 +1,25 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Button, Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme/dimensions';
 import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { convertToTimestampMs, convertToWallClock } from '../../utils/calendar/wallClock';
 import type { DateTimePickerProps, DateTimePickerView } from '../device/dateTimePickerView';
+import { nativeClock } from './nativeClock';
 
 type Mode = DateTimePickerProps['mode'];
 
-// The pickers use the phone's time zone. Noon and a mid-January date avoid every clock change.
+// The pickers use the phone's current time zone, which nativeClock follows and the local fields of a Date do not.
+// Noon and a mid-January date avoid every clock change.
 function parseValue(value: string, mode: Mode): Date {
-  return parseISO(mode === 'date' ? `${value}T12:00` : `2027-01-15T${value}`);
+  const wallClock = mode === 'date' ? { date: value, time: '12:00' } : { date: '2027-01-15', time: value };
+  return new Date(convertToTimestampMs(wallClock, nativeClock));
 }
 
 function formatValue(date: Date, mode: Mode): string {
-  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+  return convertToWallClock(date.getTime(), nativeClock)[mode];
 }
 
 function AndroidPicker({ mode, initialValue, onConfirm, onCancel }: DateTimePickerProps): ReactNode {

@@ -1,5 +1,4 @@
 import type { Dependencies } from '../dependencies';
-import { systemClock } from '../device/clock';
 import { createNativeBackupDependencies } from './groups/createNativeBackupDependencies';
 import { createNativeCommunityDependencies } from './groups/createNativeCommunityDependencies';
 import { createNativeContentDependencies } from './groups/createNativeContentDependencies';
@@ -7,6 +6,7 @@ import { createNativeMoneyDependencies } from './groups/createNativeMoneyDepende
 import { createNativePairingDependencies } from './groups/createNativePairingDependencies';
 import { createNativeReminderDependencies } from './groups/createNativeReminderDependencies';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
+import { nativeClock } from './nativeClock';
 import { nativeDatabase } from './nativeDatabase';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
@@ -19,7 +19,7 @@ import { nativeShareSheet } from './nativeShareSheet';
 export function createNativeDependencies(): Dependencies {
   return {
     appLifecycle: nativeAppLifecycle,
-    clock: systemClock,
+    clock: nativeClock,
     database: nativeDatabase,
     DateTimePickerView: NativeDateTimePicker,
     fileStore: nativeFileStore,
