@@ -126,11 +126,11 @@ notice:
     dateField: moveOutDate
     endLabel: Lease ends
 germanSubject: >-
-  {{#if leaseTerms=fixedTerm}}Bitte um Aufhebung und hilfsweise {{/if}}Kündigung des Mietvertrags
-  {{contractNumber}}
+  {{#if leaseTerms=fixedTerm}}Bitte um Aufhebung des Mietvertrags {{contractNumber}}, hilfsweise
+  Kündigung{{else}}Kündigung des Mietvertrags {{contractNumber}}{{/if}}
 englishSubject: >-
-  {{#if leaseTerms=fixedTerm}}Request for release from, and alternatively termination{{else}}Termination{{/if}}
-  of the lease {{contractNumber}}
+  {{#if leaseTerms=fixedTerm}}Request for release from the lease {{contractNumber}}, alternatively
+  termination{{else}}Termination of the lease {{contractNumber}}{{/if}}
 germanBody: |
   Sehr geehrte Damen und Herren,
 
@@ -140,21 +140,22 @@ germanBody: |
   Aufhebungsvertrag einvernehmlich zum {{moveOutDate}} zu beenden.
 
   Hilfsweise {{kündige ich|kündigen wir}} das Mietverhältnis hiermit ordentlich (§ 573c Abs. 1 BGB) zum
-  nächstmöglichen Termin, jedoch nicht vor dem {{moveOutDate}}.{{else}}Hiermit {{kündige ich|kündigen wir}}
-  das Mietverhältnis über die Wohnräume {{street}}, {{postalCode}} {{city}}, samt allen mitvermieteten
-  Nebenräumen und Stellplätzen {{#if leaseTerms=clause}}nach der im Mietvertrag vereinbarten
+  nächstmöglichen Termin, jedoch nicht vor dem {{moveOutDate}}.{{else}}Hiermit {{kündige ich|kündigen wir}} das
+  Mietverhältnis über die Wohnräume {{street}}, {{postalCode}} {{city}}, samt allen mitvermieteten Nebenräumen
+  und Stellplätzen {{#if leaseTerms=clause}}nach der im Mietvertrag vereinbarten
   Militärklausel{{#if clauseNumber}} ({{clauseNumber}}){{/if}}{{else}}ordentlich mit der gesetzlichen Frist des
-  § 573c Abs. 1 BGB{{/if}} zum {{endDate}}.
+  § 573c Abs. 1 BGB{{/if}} zum {{endDate}}{{#if leaseTerms=clause}}, andernfalls zum ersten späteren Termin, den
+  diese Klausel zulässt{{/if}}.
 
   Hilfsweise {{kündige ich|kündigen wir}} ordentlich{{#if leaseTerms=clause}} (§ 573c Abs. 1 BGB){{/if}} zum
   nächstmöglichen Termin, jedoch nicht vor dem {{endDate}}.{{/if}} Einer stillschweigenden Verlängerung nach
   § 545 BGB {{widerspreche ich|widersprechen wir}} bereits jetzt.
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb von 14 Tagen schriftlich
-  und schlagen Sie Termine für eine Vorbesichtigung und die Übergabe mit Protokoll vor. Nach der Rückgabe
-  {{bitte ich|bitten wir}} um Abrechnung der Betriebskosten und Auszahlung der Kaution nebst
-  Zinsen{{#if iban}} auf das Konto {{iban}}{{/if}}.{{#if forwardingAddress}} {{Meine|Unsere}} künftige
-  Anschrift lautet: {{forwardingAddress}}.{{/if}}
+  und schlagen Sie Termine für eine Vorbesichtigung und die Übergabe mit Protokoll vor; der Auszug ist für den
+  {{moveOutDate}} geplant. Nach der Rückgabe {{bitte ich|bitten wir}} um Abrechnung der Betriebskosten und
+  Auszahlung der Kaution nebst Zinsen{{#if iban}} auf das Konto {{iban}}{{/if}}.{{#if forwardingAddress}}
+  {{Meine|Unsere}} künftige Anschrift lautet: {{forwardingAddress}}.{{/if}}
 
   Mit freundlichen Grüßen
 englishBody: |
@@ -166,19 +167,22 @@ englishBody: |
   a release agreement, effective {{moveOutDate}}.
 
   Alternatively, {{I|we}} hereby give ordinary notice (§ 573c (1) of the Civil Code, BGB) for the next possible
-  date, but not before {{moveOutDate}}.{{else}}{{I|We}} hereby terminate the tenancy of the home at {{street}}, {{postalCode}}
-  {{city}}, including all ancillary rooms and parking spaces rented with it, {{#if leaseTerms=clause}}under the
-  military clause agreed in the lease{{#if clauseNumber}} ({{clauseNumber}}){{/if}}{{else}}by ordinary notice
-  with the statutory period of § 573c (1) of the Civil Code (BGB){{/if}}, effective {{endDate}}.
+  date, but not before {{moveOutDate}}.{{else}}{{I|We}} hereby terminate the tenancy of the home at {{street}},
+  {{postalCode}} {{city}}, including all ancillary rooms and parking spaces rented with it,
+  {{#if leaseTerms=clause}}under the military clause agreed in the lease{{#if clauseNumber}}
+  ({{clauseNumber}}){{/if}}{{else}}by ordinary notice with the statutory period of § 573c (1) of the Civil Code
+  (BGB){{/if}}, effective {{endDate}}{{#if leaseTerms=clause}} or, failing that, on the first later date that
+  this clause permits{{/if}}.
 
   Alternatively, {{I|we}} give ordinary notice{{#if leaseTerms=clause}} (§ 573c (1) of the Civil Code,
   BGB){{/if}} for the next possible date, but not before {{endDate}}.{{/if}} {{I|We}} object in advance to any
   tacit renewal under § 545 BGB.
 
   Please confirm the day you received this letter and the end of the lease in writing within 14 days, and
-  propose dates for a pre-inspection and for the handover with a written record. After the home is returned,
-  {{I|we}} ask you to settle the running costs and pay out the deposit with interest{{#if iban}} to account
-  {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future address is: {{forwardingAddress}}.{{/if}}
+  propose dates for a pre-inspection and for the handover with a written record; the move-out is planned for
+  {{moveOutDate}}. After the home is returned, {{I|we}} ask you to settle the running costs and pay out the
+  deposit with interest{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future
+  address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,
 receipt:
@@ -203,5 +207,10 @@ tips:
   - text: Once it arrives, you can’t take it back without the landlord’s consent, even if your orders change.
   - when: leaseTerms=clause
     text: Check the clause’s conditions, and give notice soon after you get orders.
+  - when: leaseTerms=statutory,unknown
+    text: >-
+      If the lease runs past your move, ask the landlord to release you early, in writing. Offering a new tenant
+      can help, but the landlord may say no, and returning the keys doesn’t end the rent.
+  - text: Telling the Housing Office isn’t notice to your landlord, and the deposit isn’t the last month’s rent.
   - text: If a tenant is away and can’t sign, ask the legal office about a power of attorney first.
 sourceIds: [bgb, ka-outtips, sat1, post1]

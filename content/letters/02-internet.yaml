@@ -36,10 +36,10 @@ englishSubject: Termination because of a move abroad, contract or customer numbe
 germanBody: |
   Sehr geehrte Damen und Herren,
 
-  hiermit {{kündige ich|kündigen wir}} den Vertrag über den Anschluss {{street}}, {{postalCode}} {{city}},
-  einschließlich aller Zusatzleistungen nach § 60 Abs. 2 TKG mit einer Frist von einem Monat zum {{endDate}}.
-  Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen Termin, jedoch nicht vor dem
-  {{endDate}}.
+  hiermit {{kündige ich|kündigen wir}} nach § 60 Abs. 2 TKG den Vertrag über den Anschluss {{street}},
+  {{postalCode}} {{city}}, einschließlich aller Zusatzleistungen mit einer Frist von einem Monat zum
+  {{endDate}}, bei verspätetem Zugang zum nächsten nach dieser Vorschrift zulässigen Termin. Hilfsweise
+  {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen Termin, jedoch nicht vor dem {{endDate}}.
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}} und
   {{verlege meinen|verlegen unseren}} Wohnsitz {{destination}}. Dort bieten Sie die vertraglich geschuldete
@@ -48,10 +48,10 @@ germanBody: |
   daher in der Regel keine Abmeldebescheinigung.
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb von 14 Tagen schriftlich
-  oder per E-Mail und teilen Sie mit, wie etwaige Mietgeräte zurückzugeben sind. {{Ich bitte|Wir bitten}}
-  außerdem um die Schlussrechnung und die Erstattung eines etwaigen Guthabens{{#if iban}} auf das Konto
-  {{iban}}{{/if}}.{{#if forwardingAddress}} {{Meine|Unsere}} künftige Anschrift lautet:
-  {{forwardingAddress}}.{{/if}}
+  oder per E-Mail und teilen Sie {{mir|uns}} mit, wie etwaige Mietgeräte zurückzugeben sind.
+  {{Ich bitte|Wir bitten}} außerdem um die Schlussrechnung und die Erstattung eines etwaigen
+  Guthabens{{#if iban}} auf das Konto {{iban}}{{/if}}.{{#if forwardingAddress}} {{Meine|Unsere}} künftige
+  Anschrift lautet: {{forwardingAddress}}.{{/if}}
 
   Mit freundlichen Grüßen
 englishBody: |
@@ -59,8 +59,8 @@ englishBody: |
 
   {{I|We}} hereby terminate the contract for the line at {{street}}, {{postalCode}} {{city}}, including all
   add-on services, under § 60 (2) of the Telecommunications Act (TKG) with one month’s notice, effective
-  {{endDate}}. Alternatively, {{I|we}} give ordinary notice for the next possible date, but not before
-  {{endDate}}.
+  {{endDate}} or, if this letter arrives too late, on the next date that this provision permits. Alternatively,
+  {{I|we}} give ordinary notice for the next possible date, but not before {{endDate}}.
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}} and moving
   {{my|our}} residence {{destination}}. You do not offer the contracted service there. The move-out day is
@@ -69,9 +69,9 @@ englishBody: |
   register, and so do not usually receive a deregistration certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail, and say how any rented equipment is to be returned. {{I|We}} also ask for the final bill and a refund
-  of any credit{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future address is:
-  {{forwardingAddress}}.{{/if}}
+  e-mail, and tell {{me|us}} how any rented equipment is to be returned. {{I|We}} also ask for the final bill
+  and a refund of any credit{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future
+  address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,
 enclosures:

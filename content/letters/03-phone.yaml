@@ -42,14 +42,15 @@ englishSubject: Termination of the mobile contract, contract or customer number 
 germanBody: |
   Sehr geehrte Damen und Herren,
 
-  hiermit {{kündige ich|kündigen wir}} den oben genannten Mobilfunkvertrag mit allen zugehörigen
-  Rufnummern{{#if phoneNumbers}} ({{phoneNumbers}}){{/if}} und Zusatzleistungen nach § 60 Abs. 2 TKG mit einer
-  Frist von einem Monat zum {{endDate}}. Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen
-  Termin, jedoch nicht vor dem {{endDate}}.
+  hiermit {{kündige ich|kündigen wir}} nach § 60 Abs. 2 TKG den oben genannten Mobilfunkvertrag mit allen
+  zugehörigen Rufnummern{{#if phoneNumbers}} ({{phoneNumbers}}){{/if}} und Zusatzleistungen mit einer Frist von
+  einem Monat zum {{endDate}}, bei verspätetem Zugang zum nächsten nach dieser Vorschrift zulässigen Termin.
+  Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen Termin, jedoch nicht vor dem
+  {{endDate}}.
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}} und
   {{verlege meinen|verlegen unseren}} Wohnsitz dauerhaft {{destination}}. Dort bieten Sie die vertraglich
-  geschuldete Leistung nicht an; Roaming ersetzt sie nicht zu den vereinbarten Bedingungen.
+  geschuldete Leistung nicht an; auch per Roaming steht sie nicht zu den vereinbarten Bedingungen zur Verfügung.
   Als Nachweis dient die Anlage: Wer unter das NATO-Truppenstatut fällt, ist nicht meldepflichtig und erhält
   daher in der Regel keine Abmeldebescheinigung.
 
@@ -65,14 +66,15 @@ englishBody: |
 
   {{I|We}} hereby terminate the mobile contract named above, with all its phone numbers{{#if phoneNumbers}}
   ({{phoneNumbers}}){{/if}} and add-on services, under § 60 (2) of the Telecommunications Act (TKG) with one
-  month’s notice, effective {{endDate}}. Alternatively, {{I|we}} give ordinary notice for the next possible
-  date, but not before {{endDate}}.
+  month’s notice, effective {{endDate}} or, if this letter arrives too late, on the next date that this
+  provision permits. Alternatively, {{I|we}} give ordinary notice for the next possible date, but not before
+  {{endDate}}.
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}} and moving
-  {{my|our}} residence permanently {{destination}}. You do not offer the contracted service there; roaming does
-  not replace it on the agreed terms.
-  The enclosure serves as proof: people who fall under the NATO Status of Forces Agreement are not required to
-  register, and so do not usually receive a deregistration certificate.
+  {{my|our}} residence permanently {{destination}}. You do not offer the contracted service there; nor is it
+  available through roaming on the agreed terms. The enclosure serves as proof: people who fall under the NATO
+  Status of Forces Agreement are not required to register, and so do not usually receive a deregistration
+  certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
   e-mail. Please list any balance for a handset separately on the final bill and refund any remaining

@@ -84,19 +84,17 @@ englishSubject: Termination of membership, contract or member number {{contractN
 germanBody: |
   Sehr geehrte Damen und Herren,
 
-  hiermit {{kündige ich meine|kündigen wir unsere}} Mitgliedschaft einschließlich aller Zusatzleistungen nach
-  der Kündigungsregelung des Vertrags {{#if membership=firstTerm}}zum Ende der Erstlaufzeit am {{termEndDate}},
-  hilfsweise ordentlich zum nächstmöglichen Termin, in jedem Fall jedoch nicht vor dem {{departureDate}}.
-  {{Ich gehe|Wir gehen}} dabei von einer Kündigungsfrist von höchstens einem Monat aus (§ 309 Nr. 9
-  BGB).{{else}}zum {{endDate}}. Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen Termin,
-  jedoch nicht vor dem {{endDate}}.{{/if}}
+  hiermit {{kündige ich|kündigen wir}} nach der Kündigungsregelung des Vertrags {{meine|unsere}} Mitgliedschaft
+  einschließlich aller Zusatzleistungen zum {{endDate}}. Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum
+  nächstmöglichen Termin, jedoch nicht vor dem {{endDate}}.{{#if membership=firstTerm}} {{Ich gehe|Wir gehen}}
+  dabei von einer Kündigungsfrist von höchstens einem Monat aus (§ 309 Nr. 9 BGB).{{/if}}
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}} und
   {{kann|können}} Ihr Studio danach nicht mehr nutzen.{{#if relocationClause}} Deshalb
   {{kündige ich|kündigen wir}} vorrangig nach der Umzugsklausel des Vertrags ({{relocationClause}}) zu diesem
-  Tag oder zum nächsten danach zulässigen Termin.{{/if}} Soweit der Vertrag über den Tag der Abreise hinaus
-  läuft, {{bitte ich|bitten wir}} Sie, {{mich|uns}} aus Kulanz bereits zu diesem Tag daraus zu entlassen. Die
-  Kündigung gilt unabhängig von dieser Bitte.
+  Tag, andernfalls zum ersten späteren Termin, den diese Klausel zulässt.{{/if}} Soweit der Vertrag über den Tag
+  der Abreise hinaus läuft, {{bitte ich|bitten wir}} Sie, {{mich|uns}} aus Kulanz bereits zu diesem Tag daraus
+  zu entlassen. Die Kündigung gilt unabhängig von dieser Bitte.
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb von 14 Tagen schriftlich
   oder per E-Mail und erstatten Sie Beiträge, die über das Vertragsende hinaus gezahlt
@@ -106,17 +104,16 @@ germanBody: |
 englishBody: |
   Dear Sir or Madam,
 
-  {{I|We}} hereby terminate {{my|our}} membership, including all add-on services, under the contract’s notice
-  terms, effective {{#if membership=firstTerm}}at the end of the first term on {{termEndDate}}, alternatively by
-  ordinary notice for the next possible date, but in any case not before {{departureDate}}. {{I|We}} take the
-  notice period to be one month at most (§ 309 no. 9 of the Civil Code, BGB).{{else}}{{endDate}}. Alternatively,
-  {{I|we}} give ordinary notice for the next possible date, but not before {{endDate}}.{{/if}}
+  Under the contract’s notice terms, {{I|we}} hereby terminate {{my|our}} membership, including all add-on
+  services, effective {{endDate}}. Alternatively, {{I|we}} give ordinary notice for the next possible date, but
+  not before {{endDate}}.{{#if membership=firstTerm}} {{I|We}} take the notice period to be one month at most
+  (§ 309 no. 9 of the Civil Code, BGB).{{/if}}
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}} and cannot
-  use your gym after that.{{#if relocationClause}} {{I|We}} therefore terminate first of all under the
-  contract’s moving clause ({{relocationClause}}), effective that day or the next date it permits.{{/if}} If the
-  contract runs past the day of departure, {{I|we}} ask you to release {{me|us}} from it on that day as a
-  gesture of goodwill. The termination applies regardless of this request.
+  use your gym after that.{{#if relocationClause}} {{I|We}} therefore terminate primarily under the contract’s
+  moving clause ({{relocationClause}}), effective that day or, failing that, on the first later date that this
+  clause permits.{{/if}} If the contract runs past the day of departure, {{I|we}} ask you to release {{me|us}}
+  from it on that day as a gesture of goodwill. The termination applies regardless of this request.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
   e-mail, and refund any fees paid beyond the end of the contract.{{#if forwardingAddress}} {{My|Our}} future
@@ -128,6 +125,10 @@ enclosures:
     english: Copy of the {{moveProof}} dated {{ordersDate}} (partly blacked out)
     needsRedaction: true
 tips:
+  - when: membership=firstTerm
+    text: >-
+      The letter assumes that the law caps notice at one month. If your contract asks for more and that day has
+      passed, the gym may dispute the end date.
   - text: Keep paying until the confirmed end. Unpaid fees can go to a debt collector.
   - text: >-
       If the gym lets people join online but has no cancellation button, take dated screenshots to the legal

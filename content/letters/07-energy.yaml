@@ -62,10 +62,11 @@ germanBody: |
   hiermit {{kündige ich|kündigen wir}} den {{energyType}}liefervertrag für die Lieferstelle {{street}},
   {{postalCode}} {{city}} (Zählernummer {{meterNumber}}), {{#if tariff=default}}nach § 20 Abs. 1
   {{energyType}}GVV mit einer Frist von zwei Wochen{{else}}wegen Wohnsitzwechsels nach § 41b Abs. 5 EnWG mit
-  einer Frist von sechs Wochen{{/if}} zum {{endDate}}. Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum
-  nächstmöglichen Termin, jedoch nicht vor dem {{endDate}}.{{#if tariff=unknown}} Sollte die Belieferung in der
-  Grundversorgung erfolgen, {{kündige ich|kündigen wir}} stattdessen nach § 20 Abs. 1 {{energyType}}GVV mit
-  einer Frist von zwei Wochen, frühestens zum {{moveOutDate}}.{{/if}}
+  einer Frist von sechs Wochen{{/if}} zum {{endDate}}, bei verspätetem Zugang zum nächsten nach dieser
+  Vorschrift zulässigen Termin. Hilfsweise {{kündige ich|kündigen wir}} ordentlich zum nächstmöglichen Termin,
+  jedoch nicht vor dem {{endDate}}.{{#if tariff=unknown}} Sollte die Belieferung in der Grundversorgung
+  erfolgen, {{kündige ich|kündigen wir}} stattdessen nach § 20 Abs. 1 {{energyType}}GVV mit einer Frist von zwei
+  Wochen, frühestens zum {{moveOutDate}}.{{/if}}
 
   Gemäß {{moveProof}} vom {{ordersDate}} {{verlasse ich|verlassen wir}} Deutschland am {{departureDate}}. Tag
   der Wohnungsübergabe ist der {{moveOutDate}}; den Zählerstand dieses Tages {{teile ich|teilen wir}} Ihnen
@@ -73,8 +74,8 @@ germanBody: |
 
   Bitte bestätigen Sie {{mir|uns}} den Tag des Zugangs und das Vertragsende innerhalb einer Woche schriftlich
   oder per E-Mail und ziehen Sie nach Vertragsende keine Abschläge mehr ein. {{Ich bitte|Wir bitten}} außerdem
-  um die Schlussrechnung und die Erstattung eines etwaigen Guthabens{{#if iban}} auf das Konto {{iban}}{{/if}}
-  (§ 40c EnWG).
+  um die Schlussrechnung (§ 40c EnWG) und die Erstattung eines etwaigen Guthabens{{#if iban}} auf das Konto
+  {{iban}}{{/if}}.
 
   Mit freundlichen Grüßen
 englishBody: |
@@ -83,18 +84,19 @@ englishBody: |
   {{I|We}} hereby terminate the {{energyType}} supply contract for {{street}}, {{postalCode}} {{city}} (meter
   number {{meterNumber}}), {{#if tariff=default}}under § 20 (1) of the default supply ordinance for
   {{energyType}} with two weeks’ notice{{else}}because of a change of residence, under § 41b (5) of the Energy
-  Industry Act (EnWG) with six weeks’ notice{{/if}}, effective {{endDate}}. Alternatively, {{I|we}} give
-  ordinary notice for the next possible date, but not before {{endDate}}.{{#if tariff=unknown}} If this is
-  default supply, {{I|we}} instead terminate under § 20 (1) of the default supply ordinance for {{energyType}}
-  with two weeks’ notice, effective {{moveOutDate}} at the earliest.{{/if}}
+  Industry Act (EnWG) with six weeks’ notice{{/if}}, effective {{endDate}} or, if this letter arrives too late,
+  on the next date that this provision permits. Alternatively, {{I|we}} give ordinary notice for the next
+  possible date, but not before {{endDate}}.{{#if tariff=unknown}} If this is default supply, {{I|we}} instead
+  terminate under § 20 (1) of the default supply ordinance for {{energyType}} with two weeks’ notice, effective
+  {{moveOutDate}} at the earliest.{{/if}}
 
   Under the {{moveProof}} dated {{ordersDate}}, {{I am|we are}} leaving Germany on {{departureDate}}. The day of
   the home’s handover is {{moveOutDate}}; {{I|we}} will send you that day’s meter reading separately.
   {{My|Our}} future address is: {{forwardingAddress}}.
 
   Please confirm the day you received this letter and the end of the contract within one week, in writing or by
-  e-mail, and collect no more installments after the contract ends. {{I|We}} also ask for the final bill and a
-  refund of any credit{{#if iban}} to account {{iban}}{{/if}} (§ 40c of the Energy Industry Act).
+  e-mail, and collect no more installments after the contract ends. {{I|We}} also ask for the final bill (§ 40c
+  of the Energy Industry Act) and a refund of any credit{{#if iban}} to account {{iban}}{{/if}}.
 
   Sincerely,
 tips:

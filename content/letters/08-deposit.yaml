@@ -62,9 +62,9 @@ englishSubject: Settlement and return of the rental deposit, {{street}}, {{posta
 germanBody: |
   Sehr geehrte Damen und Herren,
 
-  das Mietverhältnis über die oben genannten Wohnräume ist zum {{leaseEndDate}} beendet; Tag der Rückgabe von
-  Räumen und Schlüsseln war der {{moveOutDate}}. Nach dem Mietvertrag {{habe ich|haben wir}}{{#if paidDate}} am
-  {{paidDate}}{{/if}} eine Kaution von {{depositAmount}} geleistet.
+  das Mietverhältnis über die oben genannten Wohnräume wurde zum {{leaseEndDate}} beendet; Räume und Schlüssel
+  {{habe ich|haben wir}} am {{moveOutDate}} zurückgegeben. Nach dem Mietvertrag
+  {{habe ich|haben wir}}{{#if paidDate}} am {{paidDate}}{{/if}} eine Kaution von {{depositAmount}} geleistet.
 
   {{#if stage=demand}}Seit dem Ende des Mietverhältnisses sind mindestens sechs Monate vergangen.
   {{Ich fordere|Wir fordern}} Sie daher auf, bis zum {{replyDate}} über die Kaution einschließlich der Zinsen
@@ -84,13 +84,14 @@ germanBody: |
 englishBody: |
   Dear Sir or Madam,
 
-  The tenancy of the home named above is ended as of {{leaseEndDate}}; the rooms and keys were returned on
-  {{moveOutDate}}. Under the lease, {{I|we}} paid a deposit of {{depositAmount}}{{#if paidDate}} on
+  The tenancy of the home named above was terminated effective {{leaseEndDate}}; {{I|we}} returned the rooms and
+  keys on {{moveOutDate}}. Under the lease, {{I|we}} paid a deposit of {{depositAmount}}{{#if paidDate}} on
   {{paidDate}}{{/if}}.
 
   {{#if stage=demand}}At least six months have passed since the tenancy ended. {{I|We}} therefore demand that by
   {{replyDate}} you{{else}}{{I|We}} ask that, if possible by {{replyDate}}, you{{/if}} account for the deposit,
-  including interest (§ 551 (3) of the Civil Code, BGB), and transfer the balance to {{my|our}} account {{iban}}.
+  including interest (§ 551 (3) of the Civil Code, BGB), and transfer the balance to {{my|our}} account
+  {{iban}}.
 
   If you intend to deduct any amounts, or to hold them for a running-cost statement that is still to come,
   please itemize them with receipts and pay out the undisputed part first.{{#if stage=demand}} If the deadline

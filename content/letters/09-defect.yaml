@@ -38,11 +38,11 @@ fields:
           german: Die Stromversorgung ist gestört.,
           english: The power supply is faulty.,
         }
-      - { id: mold, label: Mold, german: Es zeigt sich Schimmel., english: Mold is visible. }
+      - { id: mold, label: Mold, german: Es ist Schimmel sichtbar., english: Mold is visible. }
       - {
           id: damp,
           label: Damp wall,
-          german: Wand oder Decke sind feucht.,
+          german: Eine Wand oder Decke ist feucht.,
           english: A wall or ceiling is damp.,
         }
       - {

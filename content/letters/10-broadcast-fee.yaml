@@ -33,6 +33,7 @@ fields:
   - id: moveInDate
     type: date
     label: Move-in date
+    inputField: move-in
   - id: sofaGroup
     type: choice
     label: Sponsor’s status

@@ -101,17 +101,15 @@ function planNotice(rule: NoticeRule, request: NoticeRequest, calendar: NoticeCa
 }
 
 /** Returns null while the field that `rule.termEndField` names is empty. */
-function resolveRule({ rule }: Termination, values: LetterFields): NoticeRule | null {
+function resolveRule({ rule }: Termination, values: LetterFields, today: IsoDate): NoticeRule | null {
   if (typeof rule === 'string') return rule;
   const termEndDate = values[rule.termEndField];
   if (termEndDate === undefined) return null;
   const chosenMonths = rule.noticeMonthsField === undefined ? NaN : Number(values[rule.noticeMonthsField]);
-  return {
-    name: 'termEnd',
-    termEndDate,
-    renewal: rule.renewal,
-    noticeMonths: chosenMonths || rule.noticeMonths,
-  };
+  const contractMonths = chosenMonths || rule.noticeMonths;
+  // Once the contract's own period has passed, the one-month cap of § 309 no. 9 BGB can still meet termEndDate.
+  const isCapped = rule.renewal === 'openEnded' && addCalendarMonths(today, contractMonths) > termEndDate;
+  return { name: 'termEnd', termEndDate, renewal: rule.renewal, noticeMonths: isCapped ? 1 : contractMonths };
 }
 
 function fillNote(
@@ -173,7 +171,7 @@ export function calculateSchedule(
   if (!notice || date === undefined) return null;
   if (notice.type === 'deadline') return scheduleDeadline(notice, date, calendar);
 
-  const rule = resolveRule(notice, values);
+  const rule = resolveRule(notice, values, calendar.today);
   const request = {
     requestedDate: date,
     recipientRegion: values.recipientRegion,

@@ -116,6 +116,21 @@ test.each([
   expect(renderGermanText(templateId, fields)).toContain(expectedText);
 });
 
+test.each([
+  ['lease', { leaseTerms: 'clause' }, 'zum ersten späteren Termin, den diese Klausel zulässt'],
+  ['internet', {}, 'zum nächsten nach dieser Vorschrift zulässigen Termin'],
+  ['phone', {}, 'zum nächsten nach dieser Vorschrift zulässigen Termin'],
+  ['energy', { tariff: 'chosen' }, 'zum nächsten nach dieser Vorschrift zulässigen Termin'],
+])('keeps the short notice period if the %s letter arrives late', (templateId, fields, expectedText) => {
+  expect(renderGermanText(templateId, fields)).toContain(expectedText);
+});
+
+test('ends a gym membership on the departure date if its first term ends earlier', () => {
+  const fields = { membership: 'firstTerm', termEndDate: '2027-07-31', departureDate: '2027-09-03' };
+
+  expect(renderGermanText('gym', fields)).toContain('Zusatzleistungen zum 3. September 2027.');
+});
+
 test('identifies a lease without a number by its signing date', () => {
   const { subject } = fillTemplate('lease', { contractNumber: 'June 1, 2024' }).german;
 

@@ -158,6 +158,12 @@ describe('gym', () => {
     );
   });
 
+  test('meets the end of the first term on one month of notice once a longer period has passed', () => {
+    const schedule = scheduleLetter('gym', '2027-07-01', { ...values, noticeMonths: '3' });
+
+    expect(schedule).toMatchObject({ arriveByDate: '2027-08-31', end: { date: '2027-09-30' } });
+  });
+
   test('ends before the departure rather than renewing for a year', () => {
     const yearlyValues = { ...values, membership: 'yearly', departureDate: '2027-10-15' };
 
