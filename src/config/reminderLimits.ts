@@ -6,7 +6,7 @@ export const NEAR_TERM_DAYS = 14;
 
 export const DAILY_REMINDER_DAY_COUNT = 30;
 export const DEADLINE_LEAD_DAYS = [14, 3, 0];
-export const MAIL_BY_LEAD_DAYS = [3, 0];
+export const LETTER_LEAD_DAYS = [3, 0];
 
 /** The time of a reminder for a date without a time: early enough to reach an office on that day. */
 export const DATE_REMINDER_TIME = '09:00';

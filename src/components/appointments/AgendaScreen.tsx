@@ -1,24 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAgenda } from '../../services/appointments/useAgenda';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
-import { CardCell } from '../ui/Card';
+import { listPastSections, listUpcomingSections } from '../../utils/appointments/agendaSections';
+import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/FloatingButton';
 import { DetailHeader } from '../ui/Headers';
 import { createOptions } from '../ui/options';
 import { Screen } from '../ui/Screen';
-import { SectionHeader } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { listPastEntries, listUpcomingEntries, type AgendaEntry } from './agendaEntries';
 import { AgendaRow } from './AgendaRow';
 
 type Period = 'upcoming' | 'past';
@@ -37,22 +35,7 @@ export function AgendaScreen(): ReactNode {
   const [selectedPeriod, setSelectedPeriod] = useState<Period>('upcoming');
   const hasPastItems = agenda.pastItems.length > 0;
   const period = hasPastItems ? selectedPeriod : 'upcoming';
-  const entries = period === 'past' ? listPastEntries(agenda) : listUpcomingEntries(agenda, today);
-
-  function renderEntry({ item: entry }: { item: AgendaEntry }): ReactElement {
-    if (entry.type === 'header') {
-      return (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={entry.title} />
-        </View>
-      );
-    }
-    return (
-      <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
-        <AgendaRow item={entry.item} today={today} holidays={holidays} />
-      </CardCell>
-    );
-  }
+  const sections = period === 'past' ? listPastSections(agenda) : listUpcomingSections(agenda, today);
 
   const header = (
     <>
@@ -65,7 +48,7 @@ export function AgendaScreen(): ReactNode {
     </>
   );
 
-  if (entries.length === 0) {
+  if (sections.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -84,14 +67,12 @@ export function AgendaScreen(): ReactNode {
       isScrollable={false}
       floatingAction={period === 'upcoming' && <FloatingButton {...ADD_ACTION} />}
     >
-      <FlashList
-        key={period}
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+      <CardList
+        sections={sections}
+        getKey={({ kind, id }) => `${kind}/${id}`}
+        renderRow={(item) => <AgendaRow item={item} today={today} holidays={holidays} />}
+        scrollResetKey={period}
+        footer={<View style={styles.footer} />}
       />
     </Screen>
   );
@@ -99,6 +80,5 @@ export function AgendaScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   periodControl: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  sectionHeader: { paddingTop: spacing.sm },
+  footer: { height: FLOATING_BUTTON_CLEARANCE },
 });

@@ -12,22 +12,24 @@ import { SaveFailureBanner } from './SaveFailureBanner';
 import { SenderSection } from './SenderSection';
 import type { LetterDraft } from './useLetterDraft';
 
-/** A task links to the template, so a user who returns that way is offered the draft already started. */
-function EarlierDraftBanner({ draft: { template, storedLetter } }: { draft: LetterDraft }): ReactNode {
-  const letters = useLettersQuery();
+/** A task links to the template, so a user who returns that way is offered the letter already written. */
+function EarlierLetterBanner({ draft: { template, storedLetter } }: { draft: LetterDraft }): ReactNode {
+  const letters = useLettersQuery().filter(({ templateId }) => templateId === template.id);
   // Evaluated once, so that the form does not shift when the first edit is saved.
-  const [earlierDraft] = useState(() =>
-    storedLetter
-      ? undefined
-      : letters.find(({ templateId, status }) => templateId === template.id && status === 'draft'),
+  const [earlierLetter] = useState(() =>
+    storedLetter ? undefined : (letters.find(({ status }) => status === 'draft') ?? letters[0]),
   );
-  if (!earlierDraft) return null;
+  if (!earlierLetter) return null;
+  const isDraft = earlierLetter.status === 'draft';
   return (
     <Banner
       icon={FilePenLine}
       tone="primary"
-      title="You already started one of these."
-      action={{ label: 'Open that draft', onPress: () => router.replace(`/letters/${earlierDraft.id}`) }}
+      title={`You already ${isDraft ? 'started' : 'sent'} one of these.`}
+      action={{
+        label: `Open that ${isDraft ? 'draft' : 'letter'}`,
+        onPress: () => router.replace(`/letters/${earlierLetter.id}`),
+      }}
     />
   );
 }
@@ -47,7 +49,7 @@ export function DraftForm({ draft }: { draft: LetterDraft }): ReactNode {
         </>
       }
     >
-      <EarlierDraftBanner draft={draft} />
+      <EarlierLetterBanner draft={draft} />
       <FieldSection draft={draft} group="recipient" title="To" />
       <FieldSection draft={draft} group="details" title="Details" />
       <FieldSection draft={draft} group="move" title="Your move" />

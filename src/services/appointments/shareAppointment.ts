@@ -1,8 +1,9 @@
 import type { Appointment } from '../../utils/appointments/appointment';
 import { createCalendarFile } from '../../utils/appointments/createCalendarFile';
 import type { Dependencies } from '../dependencies';
+import { getExportPath } from '../files/exportDirectory';
 
-const CALENDAR_FILE_PATH = 'cache/exports/Appointment.ics';
+const CALENDAR_FILE_PATH = getExportPath('Appointment.ics');
 
 export async function shareAppointment(
   { clock, fileStore, shareSheet }: Pick<Dependencies, 'clock' | 'fileStore' | 'shareSheet'>,

@@ -2,6 +2,7 @@ import type { DatedItem } from '../calendar/datedItem';
 import { convertToTimestampMs, convertToWallClock, type TimeZone } from '../calendar/wallClock';
 import type { Move } from '../checklist/household';
 import type { Checklist } from '../checklist/task';
+import type { MailByDate } from '../letters/listMailByDates';
 import { getAppointmentRoute, type Appointment } from './appointment';
 import { getStartTimestampMs, isUpcoming } from './appointmentTime';
 import { listDeadlines } from './listDeadlines';
@@ -11,10 +12,10 @@ export type DateSources = {
   checklist: Pick<Checklist, 'household' | 'tasks'>;
   appointments: readonly Appointment[];
   claimDates: readonly DatedItem[];
-  mailByDates: readonly DatedItem[];
+  mailByDates: readonly MailByDate[];
 };
 
-type DateKind = 'keyDate' | 'deadline' | 'claim' | 'letter';
+type DateKind = 'keyDate' | 'deadline' | 'claim' | 'letter' | 'handDelivery';
 
 export type AgendaItem = DatedItem & ({ kind: DateKind } | { kind: 'appointment'; appointment: Appointment });
 
@@ -34,6 +35,12 @@ function listKeyDates({ phase, keyDate }: Move): DatedItem[] {
 
 function createDateItems(kind: DateKind, items: readonly DatedItem[]): AgendaItem[] {
   return items.map((item) => ({ ...item, kind }));
+}
+
+function createLetterItem({ arriveByDate, isTooLateToMail, ...item }: MailByDate): AgendaItem {
+  return isTooLateToMail
+    ? { ...item, kind: 'handDelivery', date: arriveByDate }
+    : { ...item, kind: 'letter' };
 }
 
 function createAppointmentItem(appointment: Appointment): AgendaItem {
@@ -60,7 +67,7 @@ export function buildAgenda(sources: DateSources, nowMs: number, phoneTimeZone: 
     ...createDateItems('keyDate', listKeyDates(sources.checklist.household)),
     ...createDateItems('deadline', openDeadlines),
     ...createDateItems('claim', sources.claimDates),
-    ...createDateItems('letter', sources.mailByDates),
+    ...sources.mailByDates.map(createLetterItem),
     ...sources.appointments.map(createAppointmentItem),
   ];
 

@@ -8,8 +8,18 @@ import { REMINDER_OPTIONS, type Appointment } from './appointment';
 import { formatAppointmentTime } from './appointmentTime';
 import type { AgendaItem } from './buildAgenda';
 
-const UPCOMING_LABELS = { deadline: 'Deadline', claim: 'Receipts', letter: 'Last day to mail' };
-const OVERDUE_LABELS = { deadline: 'Deadline was', claim: 'Since', letter: 'Mail-by date was' };
+const UPCOMING_LABELS = {
+  deadline: 'Deadline',
+  claim: 'Receipts',
+  letter: 'Last day to mail',
+  handDelivery: 'Last day to hand-deliver',
+};
+const OVERDUE_LABELS = {
+  deadline: 'Deadline was',
+  claim: 'Since',
+  letter: 'Mail-by date was',
+  handDelivery: 'Had to arrive by',
+};
 
 /** "Today", "Tomorrow", "In 4 days", "2 days ago" */
 export function formatRelativeDay(date: IsoDate, today: IsoDate): string {

@@ -1,13 +1,21 @@
 import type { DatedItem } from '../calendar/datedItem';
+import type { LetterSchedule } from './letterSchedule';
 import type { LetterSummary } from './summarizeLetter';
 
-/** One item per dated draft: its mail-by date or, once the mail is too slow, its last day for hand delivery. */
-export function listMailByDates(summaries: LetterSummary[]): DatedItem[] {
+/** `date` is the mail-by date; `arriveByDate` is the last day for hand delivery. */
+export type MailByDate = DatedItem & Pick<LetterSchedule, 'arriveByDate' | 'isTooLateToMail'>;
+
+/** Returns one item per draft whose dates are known. */
+export function listMailByDates(summaries: LetterSummary[]): MailByDate[] {
   return summaries.flatMap(({ letter: { id }, title, schedule }) => {
     if (!schedule) return [];
-    const route = `/letters/${id}`;
-    return schedule.isTooLateToMail
-      ? { id, route, date: schedule.arriveByDate, title: `Deliver your letter: ${title}` }
-      : { id, route, date: schedule.mailByDate, title: `Mail your letter: ${title}` };
+    return {
+      id,
+      route: `/letters/${id}`,
+      title: `Letter: ${title}`,
+      date: schedule.mailByDate,
+      arriveByDate: schedule.arriveByDate,
+      isTooLateToMail: schedule.isTooLateToMail,
+    };
   });
 }

@@ -5,12 +5,8 @@ import { convertToWallClock, type TimeZone } from '../calendar/wallClock';
 import type { Holiday } from '../content/holidaySchema';
 import { listAppointmentCandidates } from './appointmentReminders';
 import { listDailyCandidates } from './dailyReminders';
-import {
-  listClaimCandidates,
-  listDeadlineCandidates,
-  listLetterCandidates,
-  type FirstSeenTimestamps,
-} from './deadlineReminders';
+import { listClaimCandidates, listDeadlineCandidates, type FirstSeenTimestamps } from './deadlineReminders';
+import { listLetterCandidates } from './letterReminders';
 import type { Reminder, ReminderCandidate } from './reminder';
 
 export type ReminderSources = DateSources & {

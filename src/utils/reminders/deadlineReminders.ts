@@ -1,9 +1,4 @@
-import {
-  DATE_REMINDER_TIME,
-  DEADLINE_LEAD_DAYS,
-  LATE_ENTRY_DELAY_MS,
-  MAIL_BY_LEAD_DAYS,
-} from '../../config/reminderLimits';
+import { DEADLINE_LEAD_DAYS, LATE_ENTRY_DELAY_MS } from '../../config/reminderLimits';
 import { listDeadlines, type Deadline } from '../appointments/listDeadlines';
 import type { DatedItem } from '../calendar/datedItem';
 import { formatLongDate } from '../calendar/formatDate';
@@ -13,7 +8,7 @@ import { describeClosedDueDate } from '../checklist/describeClosedDueDate';
 import type { Task } from '../checklist/task';
 import type { Holiday } from '../content/holidaySchema';
 import { formatCount } from '../text/formatCount';
-import { createLocalTrigger, type TimeZoneContext } from './predictTimeZone';
+import { createDateTrigger, type TimeZoneContext } from './predictTimeZone';
 import type { ReminderCandidate, ReminderTrigger } from './reminder';
 
 /** By deadline id: when this phone could first schedule reminders for that deadline. */
@@ -32,10 +27,6 @@ export function updateFirstSeenTimestamps(
 ): FirstSeenTimestamps {
   const deadlines = listDeadlines(tasks).filter((deadline) => deadline.isFromInputDate);
   return Object.fromEntries(deadlines.map(({ id }) => [id, timestamps[id] ?? nowMs]));
-}
-
-function createDateTrigger(date: IsoDate, context: TimeZoneContext): ReminderTrigger {
-  return createLocalTrigger({ date, time: DATE_REMINDER_TIME }, context);
 }
 
 function describeDeadline(date: IsoDate, reminderDate: IsoDate, holidays: readonly Holiday[]): string {
@@ -97,23 +88,4 @@ export function listClaimCandidates(
     isFromUserInput: false,
     formatText: () => ({ title, body: 'Check your receipts and hand it in.' }),
   }));
-}
-
-export function listLetterCandidates(
-  mailByDates: readonly DatedItem[],
-  context: TimeZoneContext,
-): ReminderCandidate[] {
-  return mailByDates.flatMap(({ id, date, title, route }) =>
-    MAIL_BY_LEAD_DAYS.map((leadDays) => ({
-      kind: 'deadline',
-      sourceId: id,
-      route,
-      trigger: createDateTrigger(addCalendarDays(date, -leadDays), context),
-      isFromUserInput: false,
-      formatText: () => ({
-        title,
-        body: `Mail it ${leadDays === 0 ? 'today' : `by ${formatLongDate(date)}`} so it arrives in time.`,
-      }),
-    })),
-  );
 }

@@ -1,3 +1,4 @@
+import { DATE_REMINDER_TIME } from '../../config/reminderLimits';
 import type { IsoDate } from '../calendar/isoDate';
 import { convertToTimestampMs, germanTimeZone, type TimeZone, type WallClock } from '../calendar/wallClock';
 import type { Move } from '../checklist/household';
@@ -20,4 +21,8 @@ export function createLocalTrigger(localTime: WallClock, context: TimeZoneContex
     localTime,
     timestampMs: convertToTimestampMs(localTime, predictTimeZone(localTime.date, context)),
   };
+}
+
+export function createDateTrigger(date: IsoDate, context: TimeZoneContext): ReminderTrigger {
+  return createLocalTrigger({ date, time: DATE_REMINDER_TIME }, context);
 }

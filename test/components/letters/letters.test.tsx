@@ -107,6 +107,14 @@ describe('drafts', () => {
     expect(screen.getByText('Kündigung des Mietvertrags Nr. 0417')).toBeOnTheScreen();
   });
 
+  test('offers the sent letter when its template is opened again', async () => {
+    await openSeededLetter({ templateId: 'lease', status: 'sent' }, '/letters/new/lease');
+
+    await pressButton(/Open that letter/);
+
+    expect(screen.getByText('Waiting for their confirmation.')).toBeOnTheScreen();
+  });
+
   test('preselects the employer letter for a contractor', async () => {
     await openRoute('/letters/new/phone', { household: { status: 'contractor' } });
 

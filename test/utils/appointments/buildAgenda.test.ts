@@ -12,11 +12,20 @@ import {
 const JANUARY_MS = Date.parse('2027-01-09T12:00Z');
 const DECEMBER_MS = Date.parse('2027-12-01T12:00Z');
 
+const MAIL_BY_DATE = {
+  id: 'letter',
+  date: '2027-01-20',
+  arriveByDate: '2027-01-30',
+  isTooLateToMail: false,
+  title: 'Lease notice',
+  route: '/letters/1',
+};
+
 const sources = createSources({
   checklist: createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2027-03-01' }),
   appointments: [createAppointment()],
   claimDates: [{ id: 'claim', date: '2027-02-24', title: 'TLA claim 1', route: '/claims/1' }],
-  mailByDates: [{ id: 'letter', date: '2027-01-20', title: 'Lease notice', route: '/letters/1' }],
+  mailByDates: [MAIL_BY_DATE],
 });
 
 const listKinds = (items) => items.map(({ kind }) => kind);
@@ -33,6 +42,18 @@ test('keeps an open deadline, claim and letter as overdue after their dates', ()
     'claim',
     'deadline',
   ]);
+});
+
+test('lists a letter on its arriveByDate once it is too late to mail', () => {
+  const mailByDates = [{ ...MAIL_BY_DATE, isTooLateToMail: true }];
+
+  const { upcomingItems } = buildAgenda(
+    createSources({ mailByDates }),
+    Date.parse('2027-01-21T12:00Z'),
+    BERLIN,
+  );
+
+  expect(upcomingItems[0]).toMatchObject({ kind: 'handDelivery', date: '2027-01-30' });
 });
 
 test('lists a passed appointment and key date latest first', () => {

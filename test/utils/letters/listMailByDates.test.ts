@@ -15,16 +15,16 @@ test('lists the mail-by date of a draft', () => {
     {
       id: 'draft-1',
       date: '2027-05-24',
-      title: 'Mail your letter: End your lease',
+      arriveByDate: '2027-06-03',
+      isTooLateToMail: false,
+      title: 'Letter: End your lease',
       route: '/letters/draft-1',
     },
   ]);
 });
 
-test('lists the arrive-by date once the mail-by date has passed', () => {
-  expect(listDraftDates('2027-05-25')).toMatchObject([
-    { date: '2027-06-03', title: 'Deliver your letter: End your lease' },
-  ]);
+test('sets isTooLateToMail once the mail-by date has passed', () => {
+  expect(listDraftDates('2027-05-25')).toMatchObject([{ isTooLateToMail: true }]);
 });
 
 test('omits a draft without a move-out day', () => {

@@ -11,7 +11,13 @@ import {
 } from '../../support/dateFixtures';
 
 const CLAIM_DATE = { id: 'claim', date: '2027-02-24', title: 'TLA claim 1', route: '/claims/1' };
-const MAIL_BY_DATE = { id: 'letter', date: '2027-02-24', title: 'Lease notice', route: '/letters/1' };
+const MAIL_BY_DATE = {
+  id: 'letter',
+  date: '2027-02-24',
+  arriveByDate: '2027-03-05',
+  title: 'Lease notice',
+  route: '/letters/1',
+};
 
 function buildSchedule(sources, { now = '2027-01-09T12:00Z', timeZone = BERLIN } = {}) {
   return buildReminderSchedule(createSources(sources), Date.parse(now), timeZone);
