@@ -91,7 +91,7 @@
 - id: email
   type: email
   group: sender
-  label: E-mail
+  label: Email
   hint: A personal address that still works after you move.
   isOptional: true
   rememberAs: email

@@ -16,7 +16,7 @@ englishBody: |
   Dear Sir or Madam,
 
   {{I|We}} have not yet received a confirmation of {{my|our}} letter of {{letterDate}}. Please confirm within
-  seven days, in writing or by e-mail, on which day you received it, and answer the points it raises.
+  seven days, in writing or by email, on which day you received it, and answer the points it raises.
 
   The statements made and the dates named there apply unchanged. This reminder does not replace that letter.
 

@@ -203,7 +203,7 @@ tips:
   - text: Print two copies. Hand over the signed original and have the landlord sign the box on yours.
   - text: >-
       If you mail it, use German mail and ask for Einwurf-Einschreiben (recorded mailbox delivery). Tracking
-      alone doesn’t prove it arrived, so deliver it again by hand if no confirmation comes before the deadline.
+      alone doesn’t prove it arrived, so if the deadline nears with no confirmation, hand over a second signed copy.
   - text: Once it arrives, you can’t take it back without the landlord’s consent, even if your orders change.
   - when: leaseTerms=clause
     text: Check the clause’s conditions, and give notice soon after you get orders.

@@ -69,7 +69,7 @@ englishBody: |
   register, and so do not usually receive a deregistration certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail, and tell {{me|us}} how any rented equipment is to be returned. {{I|We}} also ask for the final bill
+  email, and tell {{me|us}} how any rented equipment is to be returned. {{I|We}} also ask for the final bill
   and a refund of any credit{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future
   address is: {{forwardingAddress}}.{{/if}}
 

@@ -77,7 +77,7 @@ englishBody: |
   certificate.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail. Please list any balance for a handset separately on the final bill and refund any remaining
+  email. Please list any balance for a handset separately on the final bill and refund any remaining
   credit{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}} {{My|Our}} future address is:
   {{forwardingAddress}}.{{/if}}
 

@@ -116,7 +116,7 @@ englishBody: |
   from it on that day as a gesture of goodwill. The termination applies regardless of this request.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail, and refund any fees paid beyond the end of the contract.{{#if forwardingAddress}} {{My|Our}} future
+  email, and refund any fees paid beyond the end of the contract.{{#if forwardingAddress}} {{My|Our}} future
   address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,

@@ -106,7 +106,7 @@ englishBody: |
   Act, PflVG), but not before {{eventDate}}. By {{my|our}} calculation, that is {{endDate}}.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail, refund the unused premium{{#if iban}} to account {{iban}}{{/if}} and send the claims history
+  email, refund the unused premium{{#if iban}} to account {{iban}}{{/if}} and send the claims history
   certificate (§ 5c PflVG).{{#if forwardingAddress}} {{My|Our}} future address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,
@@ -124,7 +124,7 @@ enclosures:
     }
 warnings:
   - title: Stay insured to the last mile.
-    text: Never end coverage while the car is registered or driven, including the trip to the shipping center.
+    text: You need coverage until the car is deregistered and you have made your last drive, even the one to the shipper.
 tips:
   - text: The vehicle papers end this policy, not your orders. Enclose copies and keep the originals.
   - text: Keep the claims history certificate, and ask your next insurer whether it counts toward a discount.

@@ -98,7 +98,7 @@ englishBody: |
   {{departureDate}}. By {{my|our}} calculation, that is {{endDate}} at the latest.
 
   Please confirm the day you received this letter and the end of the contract within 14 days, in writing or by
-  e-mail, and refund the unused premium{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}}
+  email, and refund the unused premium{{#if iban}} to account {{iban}}{{/if}}.{{#if forwardingAddress}}
   {{My|Our}} future address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,

@@ -95,7 +95,7 @@ englishBody: |
   {{My|Our}} future address is: {{forwardingAddress}}.
 
   Please confirm the day you received this letter and the end of the contract within one week, in writing or by
-  e-mail, and collect no more installments after the contract ends. {{I|We}} also ask for the final bill (§ 40c
+  email, and collect no more installments after the contract ends. {{I|We}} also ask for the final bill (§ 40c
   of the Energy Industry Act) and a refund of any credit{{#if iban}} to account {{iban}}{{/if}}.
 
   Sincerely,

@@ -97,7 +97,7 @@ englishBody: |
   please itemize them with receipts and pay out the undisputed part first.{{#if stage=demand}} If the deadline
   passes without result, {{I|we}} reserve the right to take legal action.{{/if}}
 
-  Please confirm receipt of this letter in writing or by e-mail. Mail reaches {{me|us}} at the address in the
+  Please confirm receipt of this letter in writing or by email. Mail reaches {{me|us}} at the address in the
   letterhead.
 
   Sincerely,

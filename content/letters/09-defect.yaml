@@ -156,7 +156,7 @@ englishBody: |
   Until it is repaired, {{I am|we are}} paying the rent while reserving the right to reduce it (§ 536 (1) BGB)
   and to claim it back.
 
-  Please confirm receipt of this letter in writing or by e-mail and name a date for the repair.
+  Please confirm receipt of this letter in writing or by email and name a date for the repair.
 
   Sincerely,
 warnings:

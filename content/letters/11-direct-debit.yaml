@@ -92,7 +92,7 @@ englishBody: |
   day.{{else}}Please collect no more amounts from that day on. This revocation does not affect the contract
   itself. {{I|We}} will pay any justified outstanding claims by bank transfer after receiving an invoice.{{/if}}
 
-  Please confirm the revocation within 14 days, in writing or by e-mail.{{#if forwardingAddress}} {{My|Our}}
+  Please confirm the revocation within 14 days, in writing or by email.{{#if forwardingAddress}} {{My|Our}}
   future address is: {{forwardingAddress}}.{{/if}}
 
   Sincerely,

@@ -12,7 +12,7 @@ import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { listPastSections, listUpcomingSections } from '../../utils/appointments/agendaSections';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/FloatingButton';
+import { FloatingButton } from '../ui/FloatingButton';
 import { DetailHeader } from '../ui/Headers';
 import { createOptions } from '../ui/options';
 import { Screen } from '../ui/Screen';
@@ -72,7 +72,7 @@ export function AgendaScreen(): ReactNode {
         getKey={({ kind, id }) => `${kind}/${id}`}
         renderRow={(item) => <AgendaRow item={item} today={today} holidays={holidays} />}
         scrollResetKey={period}
-        footer={<View style={styles.footer} />}
+        hasFloatingButton={period === 'upcoming'}
       />
     </Screen>
   );
@@ -80,5 +80,4 @@ export function AgendaScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   periodControl: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
-  footer: { height: FLOATING_BUTTON_CLEARANCE },
 });

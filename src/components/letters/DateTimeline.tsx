@@ -10,8 +10,9 @@ import { Card } from '../ui/Card';
 type TimelineStep = { date: IsoDate; label: string };
 
 type DateTimelineProps = {
-  /** Null steps are omitted. The first step is highlighted with `highlightColor`. */
+  /** Null steps are omitted. */
   steps: (TimelineStep | null)[];
+  highlightIndex?: number;
   highlightColor: 'accent' | 'primary';
   today: IsoDate;
   /** Remarks on the dates, shown below a divider. */
@@ -25,7 +26,13 @@ function formatStepDate(date: IsoDate, today: IsoDate): string {
   return date.slice(0, 4) === today.slice(0, 4) ? formatMediumDate(date) : formatDateWithYear(date);
 }
 
-export function DateTimeline({ steps, highlightColor, today, notes = [] }: DateTimelineProps): ReactNode {
+export function DateTimeline({
+  steps,
+  highlightIndex = 0,
+  highlightColor,
+  today,
+  notes = [],
+}: DateTimelineProps): ReactNode {
   const styles = useStyles();
   const highlight = useTheme().colors[highlightColor];
   return (
@@ -37,11 +44,14 @@ export function DateTimeline({ steps, highlightColor, today, notes = [] }: DateT
             <View key={label} accessible style={styles.step}>
               <View style={styles.track}>
                 <View
-                  style={[styles.dot, index === 0 && { borderColor: highlight, backgroundColor: highlight }]}
+                  style={[
+                    styles.dot,
+                    index === highlightIndex && { borderColor: highlight, backgroundColor: highlight },
+                  ]}
                 />
                 <View style={styles.line} />
               </View>
-              <AppText variant="label" color={index === 0 ? highlightColor : 'text'}>
+              <AppText variant="label" color={index === highlightIndex ? highlightColor : 'text'}>
                 {formatStepDate(date, today)}
               </AppText>
               <AppText variant="secondary" color="textMuted">

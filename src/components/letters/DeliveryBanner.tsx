@@ -6,7 +6,7 @@ import { Banner } from '../ui/Banner';
 const DELIVERY_TEXTS: Record<Delivery, string> = {
   inkOnPaper: 'Only paper signed in ink by every tenant counts.',
   signedLetter: 'Print it, sign it and send it on paper.',
-  textForm: 'Send it by mail or e-mail, and keep proof.',
+  textForm: 'Email and paper both count. Keep proof.',
 };
 
 type DeliveryBannerProps = { delivery: Delivery; needsRedaction?: boolean };

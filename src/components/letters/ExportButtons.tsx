@@ -39,7 +39,7 @@ export function ShareButtons({ letterExport, delivery }: ShareButtonsProps): Rea
       {unconfirmedMethod && (
         <Dialog
           title="Only signed paper counts"
-          message="This notice holds only on paper, signed in ink by every tenant. An e-mail, text, fax or scan ends nothing. Share it to print it or to have it checked."
+          message="This notice holds only on paper, signed in ink by every tenant. An email, text, fax or scan ends nothing. Share it to print it or to have it checked."
           onDismiss={closeDialog}
         >
           {/* It closes after the share sheet, which iOS would dismiss together with this dialog. */}

@@ -23,6 +23,7 @@ export function ScheduleSummary({ schedule, delivery, today }: ScheduleSummaryPr
       <DateTimeline
         steps={steps}
         notes={notes.filter((item) => item !== null)}
+        highlightIndex={schedule.isTooLateToMail ? 1 : 0}
         highlightColor="accent"
         today={today}
       />

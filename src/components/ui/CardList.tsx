@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { CardCell } from './Card';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { SectionHeader } from './Section';
 
 type CardListSection<Item> = { title?: string; items: readonly Item[] };
@@ -13,6 +14,8 @@ type CardListProps<Item> = {
   renderRow: (item: Item) => ReactNode;
   /** The list scrolls to the top when this value changes. Pass the current query or filter. */
   scrollResetKey?: string;
+  /** Lets the last row scroll clear of the screen's FloatingButton. */
+  hasFloatingButton?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -43,6 +46,7 @@ export function CardList<Item>({
   getKey,
   renderRow,
   scrollResetKey,
+  hasFloatingButton = false,
   header,
   footer,
   emptyState,
@@ -78,12 +82,13 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   lastRow: { paddingBottom: spacing.md },
 });

@@ -2,6 +2,7 @@ import type { DatedItem } from '../calendar/datedItem';
 import { convertToTimestampMs, convertToWallClock, type TimeZone } from '../calendar/wallClock';
 import type { Move } from '../checklist/household';
 import type { Checklist } from '../checklist/task';
+import type { ClaimDate } from '../claims/claimDates';
 import type { MailByDate } from '../letters/listMailByDates';
 import { getAppointmentRoute, type Appointment } from './appointment';
 import { getStartTimestampMs, isUpcoming } from './appointmentTime';
@@ -11,7 +12,7 @@ import { listDeadlines } from './listDeadlines';
 export type DateSources = {
   checklist: Pick<Checklist, 'household' | 'tasks'>;
   appointments: readonly Appointment[];
-  claimDates: readonly DatedItem[];
+  claimDates: readonly ClaimDate[];
   mailByDates: readonly MailByDate[];
 };
 

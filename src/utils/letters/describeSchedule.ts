@@ -8,7 +8,7 @@ type Advice = { title: string; message: string };
 const HAND_DELIVERY_TEXTS: Record<Delivery, string> = {
   inkOnPaper: 'Have your copy signed, or ask a witness to put it in the mailbox in the morning.',
   signedLetter: 'Have your copy signed. If the office is far away, use a next-day courier.',
-  textForm: 'E-mail counts too. Keep proof that you sent it.',
+  textForm: 'Ask them to confirm the day they got it.',
 };
 
 export function describeDeviation(
@@ -40,8 +40,9 @@ export function describeHandDelivery(
 ): Advice | null {
   if (!isTooLateToMail || arriveByDate < today) return null;
   const dueText = arriveByDate === today ? 'today' : `by ${formatLongDate(arriveByDate, today)}`;
+  const actionText = delivery === 'textForm' ? 'email or hand-deliver' : 'hand-deliver';
   return {
-    title: `Too late for the mail: hand-deliver it ${dueText}.`,
+    title: `Too late for the mail: ${actionText} it ${dueText}.`,
     message: HAND_DELIVERY_TEXTS[delivery],
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { isoDateSchema } from '../calendar/isoDate';
 
-/** `inkOnPaper` is the statutory written form (§ 126 BGB); `textForm` (§ 126b BGB) includes e-mail. */
+/** `inkOnPaper` is the statutory written form (§ 126 BGB); `textForm` (§ 126b BGB) includes email. */
 export const deliverySchema = v.picklist(['inkOnPaper', 'signedLetter', 'textForm']);
 
 const linesSchema = v.array(v.string());

@@ -5,7 +5,13 @@ import {
   findBusinessDayOnOrBefore,
 } from '../calendar/closedDays';
 import { formatMediumDate } from '../calendar/formatDate';
-import { addCalendarDays, addCalendarMonths, type IsoDate } from '../calendar/isoDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  getEarlierDate,
+  getLaterDate,
+  type IsoDate,
+} from '../calendar/isoDate';
 import type { Holiday } from '../content/holidaySchema';
 import type { Deadline, LetterTemplate, Termination } from '../content/letterSchema';
 import type { LetterFields } from './letter';
@@ -13,8 +19,6 @@ import {
   calculateEarliestEndDate,
   calculateLatestReceiptDate,
   findPermittedEndDate,
-  getEarlierDate,
-  getLaterDate,
   getPreviousMonthEnd,
   type NoticeRule,
 } from './noticeDates';
@@ -112,13 +116,16 @@ function resolveRule({ rule }: Termination, values: LetterFields, today: IsoDate
   return { name: 'termEnd', termEndDate, renewal: rule.renewal, noticeMonths: isCapped ? 1 : contractMonths };
 }
 
+/** Returns null if `alternativeRule` gives the same dates as `plan`. */
 function fillNote(
   { note, alternativeRule }: Termination,
+  plan: NoticePlan,
   request: NoticeRequest,
   calendar: NoticeCalendar,
 ): string | null {
   if (note === undefined || alternativeRule === undefined) return note ?? null;
   const { endDate, arriveByDate } = planNotice(alternativeRule, request, calendar);
+  if (endDate === plan.endDate && arriveByDate === plan.arriveByDate) return null;
   return fillTemplateText(note, {
     values: {},
     isPlural: false,
@@ -133,7 +140,8 @@ function scheduleTermination(
   request: NoticeRequest,
   calendar: NoticeCalendar,
 ): LetterSchedule {
-  const { endDate, arriveByDate, deviation } = planNotice(rule, request, calendar);
+  const plan = planNotice(rule, request, calendar);
+  const { endDate, arriveByDate, deviation } = plan;
   const lastMailDate = addCalendarDays(arriveByDate, -MAIL_DAY_COUNT);
   return {
     // A term can end long after the move, but the letter also asks for an end on `requestedDate`.
@@ -142,7 +150,7 @@ function scheduleTermination(
     end: { date: endDate, label: termination.endLabel },
     isTooLateToMail: calendar.today > lastMailDate,
     deviation,
-    note: fillNote(termination, request, calendar),
+    note: fillNote(termination, plan, request, calendar),
   };
 }
 

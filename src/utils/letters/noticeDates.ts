@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   addCalendarMonths,
   countDaysBetween,
+  getLaterDate,
   getMonthEnd,
   getWeekdayIndex,
   SUNDAY_INDEX,
@@ -31,14 +32,6 @@ export type NoticeRule = (typeof NOTICE_RULE_NAMES)[number] | TermEndRule;
 
 /** Exceeds the longest distance from receipt to a requested end: 12 months' notice plus a yearly renewal. */
 const SEARCH_DAY_COUNT = 800;
-
-export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
-  return left > right ? left : right;
-}
-
-export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
-  return left < right ? left : right;
-}
 
 /** Saturday always counts as a working day and never extends the deadline, which is the stricter reading. */
 function findThirdWorkingDay(dateInMonth: IsoDate, holidayDates: ReadonlySet<IsoDate>): IsoDate {

@@ -1,5 +1,5 @@
 import { DAILY_REMINDER_DAY_COUNT } from '../../config/reminderLimits';
-import { listConsecutiveDates, type IsoDate } from '../calendar/isoDate';
+import { getLaterDate, listConsecutiveDates, type IsoDate } from '../calendar/isoDate';
 import type { ClockTime } from '../calendar/wallClock';
 import { calculateCountdown, formatCountdown } from '../checklist/countdown';
 import type { Move } from '../checklist/household';
@@ -39,7 +39,7 @@ export function listDailyCandidates(
   const openTasks = tasks.filter((task) => task.state === 'open');
   const [earliestDueDate] = openTasks.flatMap((task) => task.dueDate ?? []).sort();
   if (earliestDueDate === undefined) return [];
-  const startDate = earliestDueDate > context.today ? earliestDueDate : context.today;
+  const startDate = getLaterDate(earliestDueDate, context.today);
   return listConsecutiveDates(startDate, DAILY_REMINDER_DAY_COUNT).map((date) => ({
     kind: 'daily',
     sourceId: date,

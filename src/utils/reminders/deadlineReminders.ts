@@ -1,11 +1,11 @@
 import { DEADLINE_LEAD_DAYS, LATE_ENTRY_DELAY_MS } from '../../config/reminderLimits';
 import { listDeadlines, type Deadline } from '../appointments/listDeadlines';
-import type { DatedItem } from '../calendar/datedItem';
 import { formatLongDate } from '../calendar/formatDate';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
 import { convertToWallClock } from '../calendar/wallClock';
 import { describeClosedDueDate } from '../checklist/describeClosedDueDate';
 import type { Task } from '../checklist/task';
+import type { ClaimDate } from '../claims/claimDates';
 import type { Holiday } from '../content/holidaySchema';
 import { formatCount } from '../text/formatCount';
 import { createDateTrigger, type TimeZoneContext } from './predictTimeZone';
@@ -77,15 +77,15 @@ export function listDeadlineCandidates(
 }
 
 export function listClaimCandidates(
-  claimDates: readonly DatedItem[],
+  claimDates: readonly ClaimDate[],
   context: TimeZoneContext,
 ): ReminderCandidate[] {
-  return claimDates.map(({ id, date, title, route }) => ({
+  return claimDates.map(({ id, title, route, reminderDate, reminderBody }) => ({
     kind: 'deadline',
     sourceId: id,
     route,
-    trigger: createDateTrigger(date, context),
+    trigger: createDateTrigger(reminderDate, context),
     isFromUserInput: false,
-    formatText: () => ({ title, body: 'Check your receipts and hand it in.' }),
+    formatText: () => ({ title, body: reminderBody }),
   }));
 }

@@ -170,7 +170,9 @@ describe('preview', () => {
   test('advises hand delivery past the mail-by day', async () => {
     await openSeededLetter({ templateId: 'internet', fields: { moveOutDate: '2027-06-25' } });
 
-    expect(screen.getByText('Too late for the mail: hand-deliver it by Tue, May 25.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Too late for the mail: email or hand-deliver it by Tue, May 25.'),
+    ).toBeOnTheScreen();
   });
 
   test('shares no lease notice before the warning about ink is acknowledged', async () => {

@@ -126,6 +126,10 @@ test.each([
   expect(scheduleLetter('internet', today, { moveOutDate: '2027-07-15' }).note).toContain(expectedText);
 });
 
+test('has no billing note if internet ends on the last day of a month', () => {
+  expect(scheduleLetter('internet', '2027-05-10', { moveOutDate: '2027-06-30' }).note).toBeNull();
+});
+
 test('counts a late notice written on a Sunday as received on Monday', () => {
   expect(scheduleLetter('internet', '2027-07-04', { moveOutDate: '2027-07-15' }).end.date).toBe('2027-08-05');
 });

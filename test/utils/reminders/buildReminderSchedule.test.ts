@@ -10,7 +10,14 @@ import {
   listWallClockTimes,
 } from '../../support/dateFixtures';
 
-const CLAIM_DATE = { id: 'claim', date: '2027-02-24', title: 'TLA claim 1', route: '/claims/1' };
+const CLAIM_DATE = {
+  id: 'claim',
+  date: '2027-03-03',
+  reminderDate: '2027-02-24',
+  reminderBody: 'Ask for an extension.',
+  title: 'TLA runs out',
+  route: '/claims/1',
+};
 const MAIL_BY_DATE = {
   id: 'letter',
   date: '2027-02-24',
@@ -146,16 +153,27 @@ describe('deadline reminders', () => {
     expect(buildSchedule({ checklist: finishedChecklist })).toEqual([]);
   });
 
-  test('fire on the day that a claim is ready to file', () => {
+  test('fire on the reminderDate of a claim date', () => {
     expect(listWallClockTimes(buildSchedule({ claimDates: [CLAIM_DATE] }), BERLIN)).toEqual([
       '2027-02-24 09:00',
     ]);
   });
 
-  test('fire 3 days before and on the mail-by date of a letter', () => {
+  test('fire 3 days before and on both the mail-by and the arrive-by date of a letter', () => {
     const schedule = buildSchedule({ mailByDates: [MAIL_BY_DATE] });
 
-    expect(listWallClockTimes(schedule, BERLIN)).toEqual(['2027-02-21 09:00', '2027-02-24 09:00']);
+    expect(listWallClockTimes(schedule, BERLIN)).toEqual([
+      '2027-02-21 09:00',
+      '2027-02-24 09:00',
+      '2027-03-02 09:00',
+      '2027-03-05 09:00',
+    ]);
+  });
+
+  test('advise hand delivery on the arrive-by date of a letter', () => {
+    const schedule = buildSchedule({ mailByDates: [MAIL_BY_DATE] });
+
+    expect(schedule.at(-1).body).toBe('Not sent yet? It’s too late for the mail: hand-deliver it today.');
   });
 
   test('are absent for tasks, claims and letters when notifyDeadlines is false', () => {
