@@ -4,6 +4,7 @@ import { clickButton, findControl, openPreview, pickValue } from '../support/pre
 
 const FIRST_USE = { samples: ['seedOutboundFamily'] };
 const SAVED_LETTERS = { samples: ['seedOutboundFamily', 'seedLetters'] };
+const LATE_LEASE = { samples: ['seedOutboundFamily', 'seedLateLeaseLetter'], now: '2027-05-28T09:00+02:00' };
 
 const ROUTES_BY_STATE = {
   'first-use': ['/letters', FIRST_USE],
@@ -12,10 +13,8 @@ const ROUTES_BY_STATE = {
   'first-form': ['/letters/new/lease', FIRST_USE],
   'second-form': ['/letters/new/internet', SAVED_LETTERS],
   'defect-form': ['/letters/new/defect', SAVED_LETTERS],
-  'missed-end': [
-    '/letters/sample-lease',
-    { samples: ['seedOutboundFamily', 'seedLateLeaseLetter'], now: '2027-05-28T09:00+02:00' },
-  ],
+  'missed-end': ['/letters/sample-lease', LATE_LEASE],
+  'hand-delivery-agenda': ['/dates', LATE_LEASE],
   sent: ['/letters/sample-phone', SAVED_LETTERS],
   'follow-up-due': ['/letters/sample-internet', SAVED_LETTERS],
   'follow-up': ['/letters/follow-up/sample-internet', SAVED_LETTERS],
