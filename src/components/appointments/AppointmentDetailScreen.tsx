@@ -64,7 +64,7 @@ export function AppointmentDetailScreen({ appointmentId }: { appointmentId: stri
           }
           primary={
             <Button
-              label="Share to calendar"
+              label="Share calendar file"
               icon={Share}
               isBusy={shareMutation.isPending}
               onPress={() => shareMutation.mutate(appointment)}

@@ -159,7 +159,7 @@ describe('an appointment', () => {
   test('is shared as an .ics file', async () => {
     const { shareSheet } = await openBriefing();
 
-    await pressButton('Share to calendar');
+    await pressButton('Share calendar file');
 
     expect(strFromU8(shareSheet.sharedFiles[0].bytes)).toContain('DTSTART:20270216T080000Z');
   });
@@ -168,7 +168,7 @@ describe('an appointment', () => {
     const { shareSheet } = await openBriefing();
     jest.spyOn(shareSheet, 'shareFile').mockRejectedValue(new Error('shareFile failed'));
 
-    await pressButton('Share to calendar');
+    await pressButton('Share calendar file');
 
     expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
