@@ -10,6 +10,8 @@ const CAMERA_PURPOSE = 'Takes photos of your receipts and scans your partner’s
 const PHOTOS_PURPOSE = 'Adds a photo you choose to a receipt. The photo stays on this phone.';
 const LOCATION_PURPOSE =
   'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.';
+// expo-location links Core Motion, and App Store Connect rejects such a binary without this key (expo/expo#49319).
+const MOTION_PURPOSE = 'Hallo K-Town doesn’t ask for or use your motion activity.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
@@ -29,6 +31,34 @@ const ACCESSED_API_REASONS = {
   NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
   NSPrivacyAccessedAPICategoryUserDefaults: ['1C8F.1', 'CA92.1'],
 };
+
+/** Declared by the project template, a library or its Maven dependencies, for features that the app does not use. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger, a dependency of expo-notifications:
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name: 'Hallo K-Town',
@@ -60,12 +90,7 @@ const config: ExpoConfig = {
       backgroundColor: lightColors.hero,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
     './plugins/withoutPushEntitlement.js',
@@ -73,7 +98,6 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-sqlite',
     'expo-font',
-    'expo-localization',
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
@@ -100,7 +124,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

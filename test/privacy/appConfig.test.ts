@@ -57,6 +57,7 @@ test('iOS asks only for the camera, photos and location, each with a plain purpo
     NSPhotoLibraryUsageDescription: 'Adds a photo you choose to a receipt. The photo stays on this phone.',
     NSLocationWhenInUseUsageDescription:
       'Shows where you are on the map and sorts places by distance. The app doesn’t save your location.',
+    NSMotionUsageDescription: 'Hallo K-Town doesn’t ask for or use your motion activity.',
     // A build phase of expo-dev-launcher removes this key from release builds.
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
