@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/findChromium';
+import { LARGE_TEXT_VIEWPORT } from './test/support/previewPage';
 
 const EXPORT_PORT = 8090;
 // PREVIEW_URL selects a running preview; without it, the production export is built and served.
@@ -22,7 +23,7 @@ export default defineConfig({
     { name: 'journeys', testDir: 'test/e2e' },
     { name: 'light', testDir: 'test/screenshots' },
     { name: 'dark', testDir: 'test/screenshots', use: { colorScheme: 'dark' } },
-    { name: 'large-text', testDir: 'test/screenshots', use: { viewport: { width: 320, height: 568 } } },
+    { name: 'large-text', testDir: 'test/screenshots', use: { viewport: LARGE_TEXT_VIEWPORT } },
   ],
   webServer: previewUrl
     ? undefined

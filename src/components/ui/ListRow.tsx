@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -36,10 +37,11 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText variant="bodyMedium">{title}</AppText>

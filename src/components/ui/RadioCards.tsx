@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
@@ -19,6 +20,7 @@ type RadioCardsProps<Value> = {
 
 export function RadioCards<Value>({ label, options, value, onChange }: RadioCardsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -31,7 +33,7 @@ export function RadioCards<Value>({ label, options, value, onChange }: RadioCard
             onPress={() => onChange(option.value)}
             style={[styles.card, isSelected && styles.selectedCard]}
           >
-            {option.icon && <IconTile icon={option.icon} />}
+            {option.icon && !isLargeText && <IconTile icon={option.icon} />}
             <View style={styles.text}>
               <AppText variant="bodyStrong">{option.label}</AppText>
               <AppText variant="secondary" color="textMuted">

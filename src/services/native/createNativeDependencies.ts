@@ -1,38 +1,54 @@
+import Constants from 'expo-constants';
+import { createHttpContentClient } from '../content/httpContentClient';
 import type { Dependencies } from '../dependencies';
-import { createNativeBackupDependencies } from './groups/createNativeBackupDependencies';
-import { createNativeCommunityDependencies } from './groups/createNativeCommunityDependencies';
-import { createNativeContentDependencies } from './groups/createNativeContentDependencies';
-import { createNativeMoneyDependencies } from './groups/createNativeMoneyDependencies';
-import { createNativePairingDependencies } from './groups/createNativePairingDependencies';
-import { createNativeReminderDependencies } from './groups/createNativeReminderDependencies';
+import { createHttpRelayClient } from '../sync/httpRelayClient';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
 import { nativeClock } from './nativeClock';
-import { nativeDatabase } from './nativeDatabase';
+import { nativeDatabase, nativeDatabaseFile } from './nativeDatabase';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeHaptics } from './nativeHaptics';
+import { nativeHomeScreenWidget } from './nativeHomeScreenWidget';
 import { nativeLinkOpener } from './nativeLinkOpener';
+import { nativeLocationProvider } from './nativeLocationProvider';
+import { createNativeNotificationScheduler } from './nativeNotificationScheduler';
+import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativePhotoResizer } from './nativePhotoResizer';
 import { nativePrinter } from './nativePrinter';
+import { nativeQrScanner } from './nativeQrScanner';
 import { nativeRandomSource } from './nativeRandomSource';
+import { nativeSecretStore } from './nativeSecretStore';
 import { nativeShareSheet } from './nativeShareSheet';
+import { nativeSystemBackup } from './nativeSystemBackup';
+import { hasGoogleMapsKey, NativeTileMap } from './NativeTileMap';
+import { getRelayUrl } from './relayUrl';
 
 export function createNativeDependencies(): Dependencies {
   return {
     appLifecycle: nativeAppLifecycle,
+    appVersion: Constants.expoConfig?.version ?? '',
     clock: nativeClock,
+    contentClient: createHttpContentClient(getRelayUrl),
     database: nativeDatabase,
+    databaseFile: nativeDatabaseFile,
     DateTimePickerView: NativeDateTimePicker,
+    filePicker: nativeFilePicker,
     fileStore: nativeFileStore,
     haptics: nativeHaptics,
+    homeScreenWidget: nativeHomeScreenWidget,
     linkOpener: nativeLinkOpener,
+    locationProvider: nativeLocationProvider,
+    notificationScheduler: createNativeNotificationScheduler(),
+    photoPicker: nativePhotoPicker,
+    photoResizer: nativePhotoResizer,
     printer: nativePrinter,
+    qrScanner: nativeQrScanner,
     randomSource: nativeRandomSource,
+    relayClient: createHttpRelayClient(getRelayUrl),
+    secretStore: nativeSecretStore,
     shareSheet: nativeShareSheet,
-    ...createNativeBackupDependencies(),
-    ...createNativeCommunityDependencies(),
-    ...createNativeContentDependencies(),
-    ...createNativeMoneyDependencies(),
-    ...createNativePairingDependencies(),
-    ...createNativeReminderDependencies(),
+    systemBackup: nativeSystemBackup,
+    TileMapView: hasGoogleMapsKey() ? NativeTileMap : null,
   };
 }

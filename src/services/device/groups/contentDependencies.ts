@@ -1,3 +1,0 @@
-import type { ContentClient } from '../contentClient';
-
-export type ContentDependencies = { contentClient: ContentClient };
