@@ -99,7 +99,7 @@
   title: Freedom Fest
   place: Ramstein Air Base
   placeId: ramstein-air-base
-  description: The base's Independence Day celebration. Ask on base about this year's rides, fireworks and gate access.
+  description: The base’s Independence Day celebration. Ask on base about this year’s rides, fireworks and gate access.
   season: Around July 4
   dates:
     - { start: 2027-07-01, end: 2027-07-04 }
@@ -138,7 +138,7 @@
   title: Wurstmarkt wine festival, second weekend
   place: Bad Dürkheim
   placeId: bad-duerkheim
-  description: The wine festival's closing days, from Friday to Monday.
+  description: The wine festival’s closing days, from Friday to Monday.
   dates:
     - { start: 2027-09-17, end: 2027-09-20 }
     - { start: 2028-09-15, end: 2028-09-18 }
@@ -166,7 +166,7 @@
   title: Ramstein Bazaar
   place: Ramstein Air Base
   placeId: ramstein-air-base
-  description: Volunteers run this large sale to raise money for charity. Ask on base for this year's dates.
+  description: Volunteers run this large sale to raise money for charity. Ask on base for this year’s dates.
   season: Often in September
   dates:
     - { start: 2027-09-01, end: 2027-09-30 }

@@ -38,7 +38,7 @@
   phone: '116117'
   group: german
   highlight: urgentCare
-  whenToCall: Nights and weekends, when it can't wait but no life is at risk.
+  whenToCall: Nights and weekends, when it can’t wait but no life is at risk. The call is free.
   keywords: [sick child, sick kid, fever, Sunday, urgent care, after hours, Bereitschaftsdienst]
   sourceIds: [hr4, konz, adhoc]
 
@@ -47,7 +47,8 @@
   phone: '08000713516'
   group: support
   highlight: urgentCare
-  whenToCall: Advice for TRICARE members. If it won't connect, call your clinic and choose the nurse option.
+  highlightStatuses: [activeDuty]
+  whenToCall: For members of TRICARE, the military health plan. If it won’t connect, call your clinic and choose the nurse option.
   keywords: [sick child, sick kid, fever, Sunday, night, after hours]
   sourceIds: [nal]
 
@@ -93,7 +94,7 @@
   phone: '+49637194645762'
   dsn: 590-5762
   group: onBase
-  whenToCall: To book a visit. This is not the emergency room.
+  whenToCall: To book a visit. This is not the emergency room. Without TRICARE, you are seen only if there is space, and billed in full.
   keywords: [LRMC]
   sourceIds: [lrmc]
 
@@ -136,13 +137,15 @@
   phone: '+496111435377233'
   dsn: 537-7233
   group: onBase
-  whenToCall: If the local sexual assault hotline doesn't connect. Always open.
+  whenToCall: If the local sexual assault hotline doesn’t connect. Always open.
   sourceIds: [sharp2]
 
 - id: duty-pharmacy
   label: Find an open pharmacy
   phone: '22833'
   group: german
+  highlight: urgentCare
+  highlightStatuses: [civilian, contractor, naf]
   whenToCall: You need medicine at night or on a Sunday. Up to €0.69 a minute.
   keywords: [Apotheke, Notdienst, prescription]
   sourceIds: [lists, lak]
@@ -197,7 +200,7 @@
   label: Westpfalz-Klinikum hospital
   phone: '+496312030'
   group: german
-  whenToCall: To reach a ward at Kaiserslautern's main German hospital.
+  whenToCall: To reach a ward at Kaiserslautern’s main German hospital.
   keywords: [Krankenhaus]
   sourceIds: [dir, lists]
 
@@ -246,7 +249,7 @@
   label: U.S. Consulate General Frankfurt
   phone: '+496975350'
   group: support
-  whenToCall: You need a consul's help as a US citizen.
+  whenToCall: You need a consul’s help as a US citizen.
   keywords: [embassy, lost passport]
   sourceIds: [lists]
 
@@ -254,5 +257,5 @@
   label: Military OneSource
   phone: '+18003429647'
   group: support
-  whenToCall: Everyday advice on military life. This is not a crisis line.
-  sourceIds: [mos-pets, lists]
+  whenToCall: Everyday advice on military life. This is not a crisis line. Civilians and contractors should ask if they qualify.
+  sourceIds: [mos-pets, lists, general-guidance]

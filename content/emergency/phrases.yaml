@@ -13,7 +13,7 @@
 
 - german: Die Person atmet nicht.
   pronunciation: dee pair-ZOHN AHT-met nikht
-  english: The person isn't breathing.
+  english: The person isn’t breathing.
 
 - german: Es brennt.
   pronunciation: ess BRENT

@@ -3,7 +3,7 @@
   sourceIds: [ils, ka-112]
 
 - title: Your phone needs an active SIM
-  body: In Germany a phone without a working SIM card can't call 112. It needs no credit. If yours isn't set up yet, borrow one.
+  body: In Germany a phone without a working SIM card can’t call 112. It needs no credit. If yours isn’t set up yet, borrow one.
   sourceIds: [mainz, adhoc]
 
 - title: If a toll-free number fails
@@ -15,5 +15,5 @@
   sourceIds: [kzv]
 
 - title: A sick pet after hours
-  body: The military vet on Pulaski doesn't treat emergencies. Ask it for its list of German vets before you need one.
+  body: The military vet on Pulaski doesn’t treat emergencies. Ask it for its list of German vets before you need one.
   sourceIds: [mos-pets]

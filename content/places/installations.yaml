@@ -1,7 +1,7 @@
 - id: ramstein-air-base
   name: Ramstein Air Base
   category: installations
-  description: The community's main Air Force base, next to the town of Ramstein-Miesenbach. The number reaches the base operator.
+  description: The community’s main Air Force base, next to the town of Ramstein-Miesenbach. The number reaches the base operator.
   keywords: [RAB, air force]
   onBase: true
   area: Ramstein

@@ -2,6 +2,7 @@
   name: Landstuhl Regional Medical Center
   category: medical
   description: 'The military hospital, with an emergency room. The number is for appointments only: in an emergency, call 112. A new hospital has been under construction, so confirm that your clinic has not moved.'
+  emergencyRoomNote: The military hospital, on base. It bills you in full if you aren’t eligible for TRICARE.
   keywords: [LRMC, ER, doctor]
   onBase: true
   area: Landstuhl
@@ -96,7 +97,8 @@
 - id: westpfalz-klinikum-kaiserslautern
   name: Westpfalz-Klinikum Kaiserslautern
   category: medical
-  description: The area's main German hospital, with emergency, maternity and children's departments. The number reaches the switchboard.
+  description: The area’s main German hospital, with emergency, maternity and children’s departments. The number reaches the switchboard.
+  emergencyRoomNote: The main German hospital. It has a children’s department.
   keywords: [Krankenhaus, ER, emergency room, pediatric]
   onBase: false
   area: Kaiserslautern

@@ -92,7 +92,7 @@
 - id: kleber-id-cards
   name: Kleber ID Cards and DEERS
   category: offices
-  description: The Army's counter for ID cards and DEERS, the database that records who is eligible for benefits.
+  description: The Army’s counter for ID cards and DEERS, the database that records who is eligible for benefits.
   keywords: [CAC, dependent ID]
   onBase: true
   area: Kleber
@@ -203,7 +203,7 @@
 - id: ramstein-drivers-licensing
   name: Driver's Licensing, Ramstein
   category: offices
-  description: Issues the U.S. Forces driver's license. Confirm the building before you go.
+  description: Issues the U.S. Forces driver’s license. Confirm the building before you go.
   keywords: [USAREUR license, driving test]
   onBase: true
   area: Ramstein
@@ -217,7 +217,7 @@
 - id: kleber-drivers-licensing
   name: Driver's Licensing, Kleber
   category: offices
-  description: The Army's office for the U.S. Forces driver's license. Confirm the building before you go.
+  description: The Army’s office for the U.S. Forces driver’s license. Confirm the building before you go.
   keywords: [USAREUR license, driving test]
   onBase: true
   area: Kleber
@@ -304,7 +304,7 @@
 - id: kleber-vat-utap-office
   name: Kleber VAT and UTAP Office
   category: offices
-  description: The Army's counter for value-added tax (VAT) forms and the Utility Tax Avoidance Program (UTAP). The room and number are for VAT forms.
+  description: The Army’s counter for value-added tax (VAT) forms and the Utility Tax Avoidance Program (UTAP). The room and number are for VAT forms.
   keywords: [tax relief]
   onBase: true
   area: Kleber

@@ -19,7 +19,7 @@
 - id: tierheim-kaiserslautern
   name: Tierheim Kaiserslautern (animal shelter)
   category: pets
-  description: The city's animal shelter. In 2010 it stopped accepting pets from Americans and placing pets with them, so ask about today's policy.
+  description: The city’s animal shelter. In 2010 it stopped accepting pets from Americans and placing pets with them, so ask about today’s policy.
   keywords: [dog, cat, adopt]
   onBase: false
   area: Einsiedlerhof

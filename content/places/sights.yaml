@@ -99,7 +99,7 @@
 - id: fritz-walter-stadion
   name: Fritz-Walter-Stadion
   category: sights
-  description: The stadium of the city's soccer club, 1. FC Kaiserslautern.
+  description: The stadium of the city’s soccer club, 1. FC Kaiserslautern.
   keywords: [FCK, football]
   onBase: false
   area: Kaiserslautern
@@ -111,7 +111,7 @@
 - id: pfalztheater
   name: Pfalztheater
   category: sights
-  description: The city's stage for opera, plays and concerts.
+  description: The city’s stage for opera, plays and concerts.
   keywords: [theater]
   onBase: false
   area: Kaiserslautern
@@ -147,7 +147,7 @@
 - id: kaiserpfalz
   name: Kaiserpfalz
   category: sights
-  description: The remains of an emperor's palace from the 1100s.
+  description: The remains of an emperor’s palace from the 1100s.
   keywords: [castle, history]
   onBase: false
   area: Kaiserslautern

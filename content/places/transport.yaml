@@ -18,7 +18,7 @@
 - id: kaiserslautern-hauptbahnhof
   name: Kaiserslautern Hauptbahnhof
   category: transport
-  description: The city's main train station.
+  description: The city’s main train station.
   keywords: [Bahnhof]
   onBase: false
   area: Kaiserslautern

@@ -264,6 +264,7 @@
 - id: visualbases
   publisher: VisualBases
   title: Installation map points
+  url: https://acephali92.github.io/VisualBases/
   date: 2026-09
 - id: wiki-hohenecken
   publisher: Wikipedia

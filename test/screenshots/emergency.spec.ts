@@ -1,4 +1,5 @@
 import { test } from '@playwright/test';
+import { completeOnboarding } from '../e2e/support/completeOnboarding';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openPreview } from '../support/previewPage';
 
@@ -18,6 +19,15 @@ test('emergency: with an address', async ({ page }) => {
   await captureScreen(page, 'emergency-phrases');
   await clickButton(page, /^Edit your address/);
   await captureScreen(page, 'emergency-address');
+});
+
+test('emergency: a household without TRICARE', async ({ page }) => {
+  await openPreview(page, '/');
+  await completeOnboarding(page, { phase: 'Living here', status: 'NAF employee' });
+  await clickButton(page, 'Emergency numbers');
+  await captureScreen(page, 'emergency-without-tricare');
+  await page.getByText('Hellmut-Hartert-Straße').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'emergency-rooms');
 });
 
 test('emergency: DSN converter on a device that cannot dial', async ({ page }) => {

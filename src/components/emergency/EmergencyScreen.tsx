@@ -1,9 +1,11 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useChecklistQuery } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { spacing } from '../../theme/dimensions';
 import type { Contact } from '../../utils/content/emergencySchema';
+import { applyStatusHighlights } from '../../utils/emergency/applyStatusHighlights';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -15,6 +17,7 @@ import { Section } from '../ui/Section';
 import { SourceNote } from '../ui/SourceNote';
 import { ContactRow } from './ContactRow';
 import { DsnConverter } from './DsnConverter';
+import { EmergencyRooms } from './EmergencyRooms';
 import { EmergencyTiles } from './EmergencyTiles';
 import { PhraseCard } from './PhraseCard';
 
@@ -46,12 +49,17 @@ function CollapsedSources({ sourceIds }: { sourceIds: string[] }): ReactNode {
   return <Button label="Show sources" variant="text" onPress={() => setIsExpanded(true)} />;
 }
 
-/** Opens before onboarding and while the database is unreadable, so it must not depend on stored data. */
+/** Opens before onboarding and while the database is unreadable, so it must work without stored data. */
 export function EmergencyScreen(): ReactNode {
-  const { contacts, emergencyPhrases, emergencyTips, dsnPrefixes } = useContentQuery();
+  const content = useContentQuery();
+  const { emergencyPhrases, emergencyTips, dsnPrefixes, places } = content;
+  const status = useChecklistQuery()?.household.status ?? null;
+  const contacts = applyStatusHighlights(content.contacts, status);
   const listGroupContacts = (group: Contact['group']): Contact[] =>
     contacts.filter((contact) => contact.group === group && !contact.highlight);
-  const hasUnconfirmedNumber = contacts.some(({ highlight, confirmedOn }) => !highlight && !confirmedOn);
+  const hasUnconfirmedNumber = contacts.some(
+    ({ highlight, confirmedOn }) => highlight !== 'ambulance' && highlight !== 'police' && !confirmedOn,
+  );
   return (
     <Screen header={<DetailHeader title="Emergency" />}>
       <EmergencyTiles contacts={contacts} />
@@ -60,6 +68,7 @@ export function EmergencyScreen(): ReactNode {
         contacts={contacts.filter(({ highlight }) => highlight === 'urgentCare')}
       />
       <PhraseCard phrases={emergencyPhrases} />
+      <EmergencyRooms places={places} />
       <ContactSection
         title="On base"
         contacts={listGroupContacts('onBase')}
@@ -67,7 +76,7 @@ export function EmergencyScreen(): ReactNode {
           hasUnconfirmedNumber && (
             <Banner
               icon={Info}
-              title="Numbers below may have changed."
+              title="Numbers other than 112 and 110 may have changed."
               message="If anyone is in danger, call 112 first."
             />
           )

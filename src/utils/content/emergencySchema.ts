@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, sourceIdsSchema, textSchema } from './fieldSchemas';
+import { idSchema, sourceIdsSchema, statusesSchema, textSchema } from './fieldSchemas';
 import { confirmedOnSchema, dialableNumberSchema, dsnSchema, e164Schema } from './phoneSchemas';
 
 export const contactSchema = v.strictObject({
@@ -11,6 +11,8 @@ export const contactSchema = v.strictObject({
   group: v.picklist(['onBase', 'german', 'support']),
   /** Moves the contact out of its group's list to the top of the Emergency screen. */
   highlight: v.optional(v.picklist(['ambulance', 'police', 'urgentCare'])),
+  /** Limits an `urgentCare` highlight to households of these statuses. */
+  highlightStatuses: v.optional(statusesSchema),
   whenToCall: textSchema,
   /** Search terms that `label` and `whenToCall` lack. */
   keywords: v.optional(v.array(textSchema), []),

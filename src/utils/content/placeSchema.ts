@@ -53,6 +53,8 @@ export const placeSchema = v.strictObject({
   /** Applies to US federal holidays on base and to German holidays off base. */
   closesOnHolidays: v.optional(v.boolean(), true),
   closesOnLastWorkday: v.optional(v.boolean(), false),
+  /** Lists the place on the Emergency screen, with this text. */
+  emergencyRoomNote: v.optional(textSchema),
   /** Lists the place under Events as well. */
   isWeeklyEvent: v.optional(v.boolean(), false),
   /** Checked against a dated official source, which must be the first of `sourceIds`. */
