@@ -1,4 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { CardList } from '../../../src/components/ui/CardList';
+import content from '../../../src/config/contentBundle.json';
+import { limitListHeight } from '../../support/limitListHeight';
 import {
   advanceTime,
   createTestDependencies,
@@ -8,6 +11,9 @@ import {
 } from '../../support/renderApp';
 
 const MAP_ROUTE = '/explore?section=map';
+const PHONE_LIST_HEIGHT = 600;
+
+beforeEach(() => limitListHeight(PHONE_LIST_HEIGHT));
 
 async function openRoute(route, { now = undefined, configure = (_dependencies) => {} } = {}) {
   const dependencies = await createTestDependencies({ household: {}, now });
@@ -16,7 +22,15 @@ async function openRoute(route, { now = undefined, configure = (_dependencies) =
   return { ...dependencies, getPathname: () => result.getPathname() };
 }
 
-// A query by role takes seconds on a list of this length.
+/** A list renders only its first rows, so a test of a filter compares all of them instead of asserting an absence. */
+function listRenderedPlaceNames() {
+  const placeNames = new Set(content.places.map(({ name }) => name));
+  return within(screen.UNSAFE_getByType(CardList))
+    .getAllByText(/./)
+    .map(({ props }) => props.children)
+    .filter((text) => placeNames.has(text));
+}
+
 async function pressText(text) {
   fireEvent.press(screen.getAllByText(text)[0]);
   await advanceTime();
@@ -51,8 +65,7 @@ describe('Directory', () => {
     await pressText('Pets');
     await pressText('On base');
 
-    expect(screen.getByText('Military Veterinary Clinic, Pulaski')).toBeOnTheScreen();
-    expect(screen.queryByText(/Tierheim|Commissary/)).toBeNull();
+    expect(listRenderedPlaceNames()).toEqual(['Military Veterinary Clinic, Pulaski']);
   });
 
   test('shows distances after location is granted', async () => {
@@ -162,8 +175,12 @@ describe('Map', () => {
 
     await pressLabel('Map pin: 4 places at Ramstein');
 
-    expect(screen.getByText('Ramstein High School')).toBeOnTheScreen();
-    expect(screen.queryByText('Kaiserslautern High School')).toBeNull();
+    expect(listRenderedPlaceNames()).toEqual([
+      'Ramstein Elementary School',
+      'Ramstein Intermediate School',
+      'Ramstein Middle School',
+      'Ramstein High School',
+    ]);
   });
 
   test('opens Place Detail from the pin of one place', async () => {
