@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Coins from 'lucide-react-native/icons/coins';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -19,7 +20,9 @@ import {
   formatClaimTitle,
   formatDateRange,
   getCalculationRoute,
+  getRatesRoute,
 } from '../../utils/claims/describeClaim';
+import { describePeriodRates } from '../../utils/claims/describeStay';
 import { findExclusionNote } from '../../utils/claims/explainClaim';
 import type { FilingStatus } from '../../utils/claims/stay';
 import { ExportProgress } from '../money/ExportProgress';
@@ -106,6 +109,12 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactNode {
           icon={Calculator}
           title="How it’s calculated"
           onPress={() => router.navigate(getCalculationRoute(claim))}
+        />
+        <ListRow
+          icon={Coins}
+          title={claim.stay.allowance === 'none' ? 'Exchange rate' : 'Rates'}
+          subtitle={describePeriodRates(claim)}
+          onPress={() => router.navigate(getRatesRoute(claim))}
         />
         {claim.entries.length > 0 && (
           <ListRow

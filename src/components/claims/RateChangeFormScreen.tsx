@@ -1,13 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
 import {
   useDeleteRateChangeMutation,
   useSaveStayMutation,
   useStaysQuery,
 } from '../../services/claims/stayQueries';
 import { useToday } from '../../services/time/useClockValue';
+import { isoDateSchema, type IsoDate } from '../../utils/calendar/isoDate';
 import { convertRatesToDraft, parseRateChange, validateRateChange } from '../../utils/claims/ratesDraft';
-import { getRatesOnDate, removeRateChange, type RateChange, type Stay } from '../../utils/claims/stay';
+import { getRatesOnDate, removeRateChange, type Stay } from '../../utils/claims/stay';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { useSheetForm } from '../ui/form/useSheetForm';
@@ -16,17 +18,18 @@ import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
 import { RateFields } from './RateFields';
 
-/** `startDate` names the change to edit. Without it the form adds one. */
+/** Edits the change on `startDate` if there is one. Otherwise it adds one, from `startDate` or today. */
 export type RateChangeFormParameters = { stayId?: string; startDate?: string };
 
-function RateChangeForm({ stay, change }: { stay: Stay; change?: RateChange }): ReactNode {
+function RateChangeForm({ stay, startDate }: { stay: Stay; startDate?: IsoDate }): ReactNode {
   const today = useToday();
+  const change = stay.rateChanges.find((candidate) => candidate.startDate === startDate);
   const saveStayMutation = useSaveStayMutation();
   const stayWithoutChange = change ? removeRateChange(stay, change.startDate) : stay;
   const form = useSheetForm({
     initialValues: {
-      startDate: change?.startDate ?? today,
-      ...convertRatesToDraft(change ?? getRatesOnDate(stay, today)),
+      startDate: startDate ?? today,
+      ...convertRatesToDraft(change ?? getRatesOnDate(stay, startDate ?? today)),
     },
     validate: (draft) => validateRateChange(draft, stayWithoutChange),
     onSave: (draft) =>
@@ -72,7 +75,5 @@ export function RateChangeFormScreen({ stayId, startDate }: RateChangeFormParame
   // Read once, so that the sheet keeps its content while it closes after a deletion.
   const [stay] = useState(() => stays.find(({ id }) => id === stayId));
   if (!stay) return <NotFoundScreen title="That stay is gone" />;
-  return (
-    <RateChangeForm stay={stay} change={stay.rateChanges.find((change) => change.startDate === startDate)} />
-  );
+  return <RateChangeForm stay={stay} startDate={v.is(isoDateSchema, startDate) ? startDate : undefined} />;
 }

@@ -123,7 +123,7 @@ export function AllStayFields({ form }: StayFieldsProps): ReactNode {
           <OccupantFields form={form} />
         </Section>
       )}
-      <Section title="Rates">
+      <Section title="Rates at check-in">
         <StayRateFields form={form} />
       </Section>
     </>

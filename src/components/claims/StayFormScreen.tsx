@@ -5,7 +5,7 @@ import { useDeleteStayMutation, useSaveStayMutation, useStaysQuery } from '../..
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useToday } from '../../services/time/useClockValue';
-import type { Stay } from '../../utils/claims/stay';
+import { renumberFilings, type Stay } from '../../utils/claims/stay';
 import {
   convertStayToDraft,
   createDefaultStay,
@@ -35,7 +35,11 @@ function StayForm({ stay, mode }: { stay: Stay; mode: keyof typeof FORM_MODES })
   const form = useSheetForm({
     initialValues: convertStayToDraft(stay),
     validate: (draft) => validateStayDraft(draft, stays),
-    onSave: (draft) => saveStayMutation.mutateAsync(parseStayDraft(draft)),
+    onSave: (draft) =>
+      saveStayMutation.mutateAsync({
+        ...parseStayDraft(draft),
+        filings: renumberFilings(stay, draft.checkInDate),
+      }),
   });
   const deleteStay = useDeleteWithUndo({
     message: 'Stay deleted. Its receipts are kept.',

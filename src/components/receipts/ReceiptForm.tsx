@@ -1,21 +1,24 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { MAX_ENTRIES_PER_DAY } from '../../config/moneyLimits';
 import { useDependencies } from '../../services/dependencies';
 import {
   useDeleteReceiptMutation,
+  useReceiptsQuery,
   useRestoreReceiptMutation,
   useSaveReceiptMutation,
 } from '../../services/receipts/receiptQueries';
 import { usePickPhotoMutation } from '../../services/receipts/usePickPhotoMutation';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
 import { listFieldErrors } from '../../utils/money/fieldSchemas';
-import { describeNights } from '../../utils/receipts/describeReceipt';
+import { describeLodgingOverlap, describeNights } from '../../utils/receipts/describeReceipt';
 import { RECEIPT_KIND_LABELS, type Receipt } from '../../utils/receipts/receipt';
 import { createReceiptSchema, type ReceiptDraft } from '../../utils/receipts/receiptDraft';
 import { AmountFields } from '../money/AmountFields';
 import { TileChoiceField } from '../money/TileChoiceField';
+import { Banner } from '../ui/Banner';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { TextField } from '../ui/form/TextField';
@@ -34,6 +37,8 @@ export function ReceiptForm({
   initialValues: ReceiptDraft;
 }): ReactNode {
   const { randomSource } = useDependencies();
+  const [receiptId] = useState(() => receipt?.id ?? randomSource.createUuid());
+  const otherReceipts = useReceiptsQuery().filter(({ id }) => id !== receiptId);
   const saveReceiptMutation = useSaveReceiptMutation();
   const pickPhotoMutation = usePickPhotoMutation();
 
@@ -41,7 +46,7 @@ export function ReceiptForm({
     if (pickPhotoMutation.isPending)
       return { photoPaths: 'The photo isn’t ready yet. Save again in a moment.' };
     const result = await saveReceiptMutation.mutateAsync({
-      id: receipt?.id ?? randomSource.createUuid(),
+      id: receiptId,
       ...v.parse(createReceiptSchema(draft), draft),
     });
     if (result.status === 'dayFull') {
@@ -63,6 +68,7 @@ export function ReceiptForm({
     onDeleted: form.finishForm,
   });
   const isLodging = form.values.kind === 'lodging';
+  const overlapText = describeLodgingOverlap(form.values, otherReceipts);
   return (
     <FormSheet
       form={form}
@@ -97,6 +103,13 @@ export function ReceiptForm({
           selectTextOnFocus
           hint={describeNights(form.values)}
           {...form.getControlProps('nightCount')}
+        />
+      )}
+      {overlapText !== null && (
+        <Banner
+          icon={TriangleAlert}
+          title={overlapText}
+          message="That’s fine for a second room. Otherwise check the dates, or both will count."
         />
       )}
       <PhotoField pickPhotoMutation={pickPhotoMutation} {...form.getControlProps('photoPaths')} />

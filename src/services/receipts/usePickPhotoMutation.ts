@@ -2,14 +2,18 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDependencies } from '../dependencies';
 import type { PhotoSource, PickPhotoResult } from '../device/photoPicker';
+import { runCleanup } from '../storage/runCleanup';
 import { createPhotoPath, deleteOrphanPhotos, getPhotoFilePath } from './photoStorage';
 
 type PickPhotoRequest = { source: PhotoSource; onPicked: (photoPath: string) => void };
 
 export type PickPhotoMutation = UseMutationResult<PickPhotoResult, Error, PickPhotoRequest>;
 
+// A tapped reminder can lead to a second form on top of the first, whose photos have no row yet.
+let openFormCount = 0;
+
 /**
- * Stores a picked photo and passes its path to `onPicked`. When the calling form unmounts, every photo without a
+ * Stores a picked photo and passes its path to `onPicked`. When the last open form unmounts, every photo without a
  * row is deleted: those that it discarded or removed, and those of a form that the system closed earlier.
  */
 export function usePickPhotoMutation(): PickPhotoMutation {
@@ -18,13 +22,11 @@ export function usePickPhotoMutation(): PickPhotoMutation {
 
   useEffect(() => {
     isMountedRef.current = true;
+    openFormCount += 1;
     return () => {
       isMountedRef.current = false;
-      try {
-        deleteOrphanPhotos({ database, fileStore });
-      } catch {
-        // No stored data is affected, and the next form that closes repeats the cleanup.
-      }
+      openFormCount -= 1;
+      if (openFormCount === 0) runCleanup(() => deleteOrphanPhotos({ database, fileStore }));
     };
   }, [database, fileStore]);
 

@@ -33,8 +33,9 @@ export function listClaimPeriods(rules: AllowanceRules, stay: Stay, today: IsoDa
   let firstDayNumber = 1;
   while (firstDayNumber <= coveredDayCount) {
     const filing = filings.get(firstDayNumber);
-    const remainingDayCount = coveredDayCount - firstDayNumber + 1;
-    const dayCount = Math.min(filing?.dayCount ?? rules[stay.allowance].periodDayCount, remainingDayCount);
+    const laterFilingDayNumbers = [...filings.keys()].filter((dayNumber) => dayNumber > firstDayNumber);
+    const maxDayCount = Math.min(coveredDayCount + 1, ...laterFilingDayNumbers) - firstDayNumber;
+    const dayCount = Math.min(filing?.dayCount ?? rules[stay.allowance].periodDayCount, maxDayCount);
     const startDate = getDayDate(stay, firstDayNumber);
     const endDate = getDayDate(stay, firstDayNumber + dayCount - 1);
     periods.push({

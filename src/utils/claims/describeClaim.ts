@@ -63,6 +63,13 @@ export function getCalculationRoute(period: ClaimPeriod): string {
   return `${getClaimRoute(period)}/calculation`;
 }
 
+/** Opens the rates from the first day of `period`, so that an edit changes no earlier claim. */
+export function getRatesRoute({ stay, startDate }: ClaimPeriod): string {
+  return startDate === stay.checkInDate
+    ? `/forms/stay?stayId=${stay.id}&part=rates`
+    : `/forms/rate-change?stayId=${stay.id}&startDate=${startDate}`;
+}
+
 /** "Night 24 of 30" */
 export function describeStayProgress(stay: Stay, today: IsoDate): string {
   const dayText = `${ALLOWANCE_TERMS[stay.allowance].dayLabel} ${getDayNumber(stay, today)}`;

@@ -4,8 +4,9 @@ import { formatExchangeRate } from '../money/exchangeRate';
 import { formatDollars } from '../money/formatMoney';
 import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
+import type { ClaimPeriod } from './claimPeriods';
 import { ALLOWANCE_TERMS } from './describeClaim';
-import type { Stay, StayRates } from './stay';
+import { getRatesOnDate, type Stay, type StayRates } from './stay';
 
 /** "Jun 15 to Jul 26 · 41 nights approved" */
 export function describeStayLength(
@@ -29,4 +30,12 @@ export function describeRates({ lodgingRateCents, mealsRateCents, exchangeRateMi
     exchangeRateMicros !== null && `$${formatExchangeRate(exchangeRateMicros)} a euro`,
   ]);
   return ratesText || 'None entered';
+}
+
+/** "$200.00 lodging · $100.00 meals · New rates from Jul 1" */
+export function describePeriodRates({ stay, startDate, endDate }: ClaimPeriod): string {
+  const changeTexts = stay.rateChanges
+    .filter((change) => startDate < change.startDate && change.startDate <= endDate)
+    .map((change) => `New rates from ${formatShortDate(change.startDate)}`);
+  return joinDetails([describeRates(getRatesOnDate(stay, startDate)), ...changeTexts]);
 }

@@ -95,3 +95,15 @@ export function findRunningStay(stays: readonly Stay[], today: IsoDate): Stay | 
 export function removeRateChange(stay: Stay, startDate: IsoDate): Stay {
   return { ...stay, rateChanges: stay.rateChanges.filter((change) => change.startDate !== startDate) };
 }
+
+/** Returns the filings of `stay` with day numbers that count from `checkInDate`, so that each keeps its dates. */
+export function renumberFilings(stay: Stay, checkInDate: IsoDate): ClaimFiling[] {
+  const offsetDays = countDaysBetween(checkInDate, stay.checkInDate);
+  return stay.filings
+    .map((filing) => {
+      const shiftedDayNumber = filing.firstDayNumber + offsetDays;
+      const firstDayNumber = Math.max(1, shiftedDayNumber);
+      return { ...filing, firstDayNumber, dayCount: filing.dayCount - (firstDayNumber - shiftedDayNumber) };
+    })
+    .filter(({ dayCount }) => dayCount > 0);
+}

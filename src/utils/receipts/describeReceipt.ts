@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { formatMediumDate } from '../calendar/formatDate';
-import { addCalendarDays } from '../calendar/isoDate';
+import { addCalendarDays, listConsecutiveDates } from '../calendar/isoDate';
 import { nightCountSchema } from '../money/fieldSchemas';
 import { formatMoney } from '../money/formatMoney';
 import { parseAmount } from '../money/parseAmount';
 import { joinDetails } from '../text/joinDetails';
+import type { Receipt } from './receipt';
 import type { ReceiptDraft } from './receiptDraft';
-import type { ReceiptEntry } from './receiptEntries';
+import { groupEntriesByDate, type ReceiptEntry } from './receiptEntries';
 
 function describePhotos(photoCount: number, isPhotoMissing: boolean): string | null {
   if (isPhotoMissing) return 'Photo missing';
@@ -33,4 +34,19 @@ export function describeNights({ amount, currency, date, nightCount }: ReceiptDr
   if ('error' in total || nights.output === 1) return `${rangeText}.`;
   const qualifier = total.amountCents % nights.output === 0 ? '' : 'about ';
   return `${rangeText}, at ${qualifier}${formatMoney(Math.round(total.amountCents / nights.output), currency)} a night.`;
+}
+
+/** Names the nights of a lodging draft that `otherReceipts` already have a bill for. Returns null for none. */
+export function describeLodgingOverlap(
+  draft: ReceiptDraft,
+  otherReceipts: readonly Receipt[],
+): string | null {
+  const nights = v.safeParse(nightCountSchema, draft.nightCount);
+  if (draft.kind !== 'lodging' || !nights.success) return null;
+  const lodgingByDate = groupEntriesByDate(otherReceipts.filter(({ kind }) => kind === 'lodging'));
+  const dates = listConsecutiveDates(draft.date, nights.output).filter((date) => lodgingByDate.has(date));
+  const [firstDate] = dates;
+  if (firstDate === undefined) return null;
+  const nightsText = dates.length === 1 ? 'the night of' : `${dates.length} of these nights, from`;
+  return `Another bill covers ${nightsText} ${formatMediumDate(firstDate)}.`;
 }

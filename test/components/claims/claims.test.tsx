@@ -126,6 +126,21 @@ describe('a claim', () => {
     expect(screen.getByText('$2,650.00')).toBeOnTheScreen();
   });
 
+  test('takes new rates from its own first day, so that earlier claims keep theirs', async () => {
+    await openRoute('/stays/stay/2');
+
+    await pressButton(/^Rates/);
+    await enterText('Meals rate', '110');
+    await pressButton('Save');
+
+    expect(listStays(dependencies.database)).toMatchObject([
+      {
+        rates: { mealsRateCents: 10_000 },
+        rateChanges: [{ startDate: '2027-06-25', mealsRateCents: 11_000 }],
+      },
+    ]);
+  });
+
   test('shares its PDF under the claim’s name', async () => {
     await openRoute(FIRST_CLAIM_ROUTE);
 

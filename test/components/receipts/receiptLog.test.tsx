@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
@@ -154,6 +155,16 @@ describe('photos', () => {
     await pressButton('Remove photo');
     await pressButton('Close');
     await pressButton('Discard');
+
+    expect(listPhotoFiles()).toHaveLength(1);
+  });
+
+  test('keeps an unsaved photo when a second form closes on top of the first', async () => {
+    await startReceipt('5');
+    await pressButton('Take photo');
+
+    await act(async () => router.push('/forms/receipt'));
+    await act(async () => router.back());
 
     expect(listPhotoFiles()).toHaveLength(1);
   });

@@ -4,6 +4,7 @@ import {
   selectFeaturedPeriod,
   setFilingStatus,
 } from '../../../src/utils/claims/claimPeriods';
+import { renumberFilings } from '../../../src/utils/claims/stay';
 import { rules } from '../../support/claimFixtures';
 
 function listPeriods(stay, today = '2028-01-01') {
@@ -69,4 +70,22 @@ test('features the oldest unfiled claim after check-out', () => {
   const periods = listPeriods({ filings: [{ firstDayNumber: 1, dayCount: 10, status: 'filed' }] });
 
   expect(selectFeaturedPeriod(periods, '2028-01-01').claimNumber).toBe(2);
+});
+
+test('ends an unfiled period before the next filed one, so that no day is claimed twice', () => {
+  const filings = [{ firstDayNumber: 6, dayCount: 10, status: 'paid' }];
+
+  expect(listDayCounts({ filings })).toEqual([5, 10, 10, 5]);
+});
+
+test.each([
+  ['2027-06-14', [{ startDate: '2027-06-15', endDate: '2027-06-24' }]],
+  ['2027-06-17', [{ startDate: '2027-06-17', endDate: '2027-06-24' }]],
+  ['2027-06-25', []],
+])('keeps the dates of a filed claim when check-in moves to %s', (checkInDate, expected) => {
+  const stay = createStay({ filings: [{ firstDayNumber: 1, dayCount: 10, status: 'filed' }] });
+
+  const periods = listPeriods({ checkInDate, filings: renumberFilings(stay, checkInDate) });
+
+  expect(periods.filter(({ status }) => status === 'filed')).toMatchObject(expected);
 });

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { createReceipt } from '../../../dev/samples/support/moneyRecords';
-import { describeNights } from '../../../src/utils/receipts/describeReceipt';
+import { describeLodgingOverlap, describeNights } from '../../../src/utils/receipts/describeReceipt';
 import {
   convertReceiptToDraft,
   createReceiptDraft,
   createReceiptSchema,
   getDefaultKind,
 } from '../../../src/utils/receipts/receiptDraft';
+import { createHotelBill } from '../../support/claimFixtures';
 
 test.each([
   ['07:30', 'breakfast'],
@@ -45,4 +46,14 @@ test('restates a hotel bill with its check-out morning and nightly price', () =>
   );
 
   expect(describeNights(draft)).toBe('Up to the morning of Fri, Jun 25, at $169.00 a night.');
+});
+
+test.each([
+  ['2027-06-25', null],
+  ['2027-06-24', 'Another bill covers the night of Thu, Jun 24.'],
+  ['2027-06-15', 'Another bill covers 10 of these nights, from Tue, Jun 15.'],
+])('compares a hotel bill from %s with one for ten nights from 15 June', (date, expected) => {
+  const draft = convertReceiptToDraft(createHotelBill({ date }));
+
+  expect(describeLodgingOverlap(draft, [createHotelBill()])).toBe(expected);
 });
