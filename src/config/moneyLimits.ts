@@ -10,7 +10,7 @@ export const MIN_EXCHANGE_RATE = 0.5;
 export const MAX_EXCHANGE_RATE = 2;
 
 export const PHOTO_LONG_EDGE_PIXELS = 1600;
-/** About 220 dpi for a photo that fills a quarter of an A4 page. */
-export const PDF_PHOTO_LONG_EDGE_PIXELS = 1000;
-/** The PDF renderer receives all photos in one string, which must fit in the phone's memory. */
-export const MAX_PDF_BASE64_LENGTH = 48_000_000;
+/** Largest first: about 220, 180 and 140 dpi for a photo that fills a quarter of an A4 page. */
+export const PDF_PHOTO_LONG_EDGE_PIXELS = [1000, 800, 640];
+/** The PDF renderer receives all photos in one string. Android base64-encodes it again and discards over 20 MiB. */
+export const MAX_PDF_BASE64_LENGTH = 14_000_000;

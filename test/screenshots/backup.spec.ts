@@ -72,6 +72,26 @@ for (const [stateName, sample] of [
   });
 }
 
+test('backup: recovery, disk full and an interrupted wipe', async ({ page }) => {
+  await openPreview(page, '/', { samples: ['seedNewerDatabase'] });
+  await page.evaluate(() => {
+    const { database, databaseFile, notificationScheduler } = globalThis.fakes;
+    database.selectRows = databaseFile.deleteFile = () => {
+      throw new Error('database or disk is full');
+    };
+    const resumed = new Promise((resolve) => (globalThis.resumeWipe = resolve));
+    notificationScheduler.clearReminders = () => resumed;
+  });
+  await clickButton(page, 'Try again');
+  await captureScreen(page, 'recovery-disk-full', { isFullLength: true });
+  await clickButton(page, /Delete all data/);
+  await clickButton(page, 'Delete everything');
+  await captureScreen(page, 'recovery-busy');
+  await page.evaluate(() => globalThis.resumeWipe());
+  await page.getByText('That didn’t finish').waitFor();
+  await captureScreen(page, 'recovery-change-failed', { isFullLength: true });
+});
+
 for (const pageName of ['privacy', 'about']) {
   test(`backup: ${pageName}`, async ({ page }) => {
     await openPreview(page, `/settings/${pageName}`, { samples });

@@ -70,6 +70,17 @@ test('claims: the first stay', async ({ page }) => {
   await captureScreen(page, 'claims-form-stay', FULL_LENGTH);
 });
 
+test('claims: a stay for one person, added from Home', async ({ page }) => {
+  await openPreview(page, '/', { samples: ['seedArrivalDay', 'seedAllTasksDone'] });
+  await captureScreen(page, 'claims-home-without-stay', FULL_LENGTH);
+  await clickButton(page, /Add your stay/);
+  await page.getByLabel('Lodging rate').fill('200');
+  await page.getByLabel('Meals rate').fill('100');
+  await clickButton(page, 'Save');
+  await clickButton(page, /^Night 1 of 30/);
+  await captureScreen(page, 'claims-one-person');
+});
+
 const PDF_SAMPLES = {
   tla: ['seedTlaStay', '/stays/sample-tla/1'],
   tqsa: ['seedTqsaStay', '/stays/sample-tqsa/1'],

@@ -41,6 +41,9 @@ test('money: a receipt with photos', async ({ page }) => {
   await clickButton(page, 'Close photo');
   await clickButton(page, 'Save');
   await captureScreen(page, 'money-receipts-without-stay');
+  await clickButton(page, 'Add receipt');
+  await findControl(page, 'radio', 'Lodging').click();
+  await captureScreen(page, 'money-receipt-form-overlap', FULL_LENGTH);
 });
 
 test('money: export states', async ({ page }) => {

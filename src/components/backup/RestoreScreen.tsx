@@ -11,6 +11,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRestore } from '../../services/backup/useRestore';
 import { useDatabaseStatus } from '../../services/database/useDatabaseStatus';
+import { MissingPermissionBanner } from '../reminders/MissingPermissionBanner';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -53,6 +54,7 @@ function RestoreSuccess(): ReactNode {
         title="Your backup is restored"
         message="Sharing your checklist with a partner? Open Team Up to connect again."
       />
+      <MissingPermissionBanner message="Your reminders won’t appear on this phone." />
     </Screen>
   );
 }

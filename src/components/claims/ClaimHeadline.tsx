@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import type { Claim } from '../../utils/claims/buildClaim';
 import { describeClaimAmount } from '../../utils/claims/describeClaim';
+import { countOccupants } from '../../utils/claims/stay';
 import { AppText } from '../ui/AppText';
 import { ClaimStatusBadge } from './ClaimStatusBadge';
 
@@ -10,6 +11,7 @@ type ClaimHeadlineProps = { claim: Claim; label: string; trailing?: ReactNode };
 
 export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): ReactNode {
   const { amount, caption, euroNote } = describeClaimAmount(claim);
+  const isForOnePerson = claim.estimate !== null && countOccupants(claim.stay.occupants) === 1;
   return (
     <View>
       <View style={[styles.row, styles.labelRow]}>
@@ -24,7 +26,7 @@ export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): R
             {amount}
           </AppText>
           <AppText variant="secondary" color="textMuted">
-            {caption}
+            {isForOnePerson ? `${caption} for one person` : caption}
           </AppText>
         </View>
         {trailing}

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
+import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useClaimPeriods } from '../../services/claims/claimQueries';
 import { useStaysQuery } from '../../services/claims/stayQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { ALLOWANCE_TERMS, describeStayProgress } from '../../utils/claims/describeClaim';
 import { findRunningStay } from '../../utils/claims/stay';
+import { isInArrivalAllowancePeriod } from '../../utils/claims/stayDraft';
 import { listStayNotices } from '../../utils/claims/stayNotices';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -18,15 +20,26 @@ import { ReadyClaimRow } from './ReadyClaimRow';
 export function ClaimHighlights(): ReactNode {
   const { allowanceRules } = useContentQuery();
   const today = useToday();
-  const runningStay = findRunningStay(useStaysQuery(), today);
+  const { household } = useChecklist();
+  const stays = useStaysQuery();
+  const runningStay = findRunningStay(stays, today);
   const readyPeriods = useClaimPeriods().filter(({ status }) => status === 'ready');
-  if (!runningStay && readyPeriods.length === 0) return null;
+  const isStayMissing = stays.length === 0 && isInArrivalAllowancePeriod(allowanceRules, household, today);
+  if (!isStayMissing && !runningStay && readyPeriods.length === 0) return null;
   return (
     <Section
       title="Your stay"
       action={runningStay && { label: 'Log a receipt', onPress: () => router.navigate('/forms/receipt') }}
     >
       <RowGroup>
+        {isStayMissing && (
+          <ListRow
+            icon={BedDouble}
+            title="In a hotel? Add your stay"
+            subtitle="We count the days and build your claims."
+            onPress={() => router.navigate('/forms/stay')}
+          />
+        )}
         {runningStay && (
           <ListRow
             icon={BedDouble}

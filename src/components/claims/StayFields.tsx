@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useContentQuery } from '../../services/content/contentQueries';
 import { ALLOWANCE_TERMS } from '../../utils/claims/describeClaim';
-import { countNights, STAY_TYPE_LABELS, type Allowance } from '../../utils/claims/stay';
+import { describeCheckOut } from '../../utils/claims/describeStay';
+import { STAY_TYPE_LABELS, type Allowance } from '../../utils/claims/stay';
 import { getDefaultDayLimit, type StayDraft } from '../../utils/claims/stayDraft';
-import { formatCount } from '../../utils/text/formatCount';
 import { RowGroup } from '../ui/Card';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { PickerField } from '../ui/form/PickerField';
@@ -31,18 +31,13 @@ const ALLOWANCE_OPTIONS: RadioCardOption<Allowance>[] = [
 
 export function StayLengthFields({ form }: StayFieldsProps): ReactNode {
   const { allowanceRules } = useContentQuery();
-  const { allowance, checkOutDate } = form.values;
-  const nightCount = countNights(form.values);
+  const { allowance } = form.values;
   return (
     <>
       <PickerField
         mode="date"
         label="Check-out"
-        hint={
-          checkOutDate !== null && nightCount > 0
-            ? `${formatCount(nightCount, 'night')} in all.`
-            : 'Leave it open until you know.'
-        }
+        hint={describeCheckOut(form.values)}
         onClear={() => form.updateValues({ checkOutDate: null })}
         {...form.getControlProps('checkOutDate')}
       />
@@ -102,6 +97,11 @@ export function AllStayFields({ form }: StayFieldsProps): ReactNode {
         value={allowance}
         onChange={(value) => changeStayKind({ allowance: value, stayType })}
       />
+      {allowance !== 'none' && (
+        <Section title="Who’s staying">
+          <OccupantFields form={form} />
+        </Section>
+      )}
       <Section title="When">
         <ChoiceField
           label="Arrival or departure"
@@ -118,11 +118,6 @@ export function AllStayFields({ form }: StayFieldsProps): ReactNode {
         />
         <StayLengthFields form={form} />
       </Section>
-      {allowance !== 'none' && (
-        <Section title="Who’s staying">
-          <OccupantFields form={form} />
-        </Section>
-      )}
       <Section title="Rates at check-in">
         <StayRateFields form={form} />
       </Section>

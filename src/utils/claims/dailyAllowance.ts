@@ -1,6 +1,6 @@
 import type { AllowanceRules } from '../content/allowanceSchema';
 import { calculatePercentCents } from '../money/cents';
-import type { Occupants, StayType } from './stay';
+import { countOccupants, type Occupants, type StayType } from './stay';
 
 type AgeBandPercents = { age12OrOverPercent: number; under12Percent: number };
 type TlaDay = {
@@ -32,7 +32,7 @@ export function sumPercents(percents: readonly number[]): number {
 
 /** The terms whose sum is the household's share of the per diem rates. */
 export function listTlaSharePercents({ tla }: AllowanceRules, occupants: Occupants): number[] {
-  if (occupants.age12OrOverCount + occupants.under12Count === 1) return [tla.oneOccupantPercent];
+  if (countOccupants(occupants) === 1) return [tla.oneOccupantPercent];
   return [tla.twoOccupantsPercent, ...listAdditionalPercents(occupants, 2, tla)];
 }
 

@@ -6,7 +6,8 @@ import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
 import type { ClaimPeriod } from './claimPeriods';
 import { ALLOWANCE_TERMS } from './describeClaim';
-import { getRatesOnDate, type Stay, type StayRates } from './stay';
+import { countNights, getRatesOnDate, type Stay, type StayRates } from './stay';
+import type { StayDraft } from './stayDraft';
 
 /** "Jun 15 to Jul 26 · 41 nights approved" */
 export function describeStayLength(
@@ -38,4 +39,15 @@ export function describePeriodRates({ stay, startDate, endDate }: ClaimPeriod): 
     .filter((change) => startDate < change.startDate && change.startDate <= endDate)
     .map((change) => `New rates from ${formatShortDate(change.startDate)}`);
   return joinDetails([describeRates(getRatesOnDate(stay, startDate)), ...changeTexts]);
+}
+
+/** "41 nights in all, 11 more than approved. Ask for an extension." */
+export function describeCheckOut(draft: StayDraft): string {
+  const nightCount = countNights(draft);
+  if (draft.checkOutDate === null || nightCount < 1) return 'Leave it open until you know.';
+  const totalText = `${formatCount(nightCount, 'night')} in all`;
+  const excessNightCount = nightCount - Number(draft.dayLimit);
+  return draft.allowance !== 'none' && excessNightCount > 0
+    ? `${totalText}, ${excessNightCount} more than approved. Ask for an extension.`
+    : `${totalText}.`;
 }

@@ -42,6 +42,10 @@ export type Stay = {
 
 export const STAY_TYPE_LABELS: Record<StayType, string> = { arrival: 'Arrival', departure: 'Departure' };
 
+export function countOccupants({ age12OrOverCount, under12Count }: Occupants): number {
+  return age12OrOverCount + under12Count;
+}
+
 /** Returns 1 for the check-in date, and less for an earlier one. */
 export function getDayNumber(stay: Stay, date: IsoDate): number {
   return countDaysBetween(stay.checkInDate, date) + 1;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MAX_NIGHT_COUNT } from '../../config/moneyLimits';
 import { formatShortDate } from '../calendar/formatDate';
-import type { IsoDate } from '../calendar/isoDate';
+import { countDaysBetween, type IsoDate } from '../calendar/isoDate';
 import type { Household, Status } from '../checklist/household';
 import type { AllowanceRules } from '../content/allowanceSchema';
 import { listFieldErrors, nightCountSchema } from '../money/fieldSchemas';
@@ -50,6 +50,17 @@ export function createDefaultStay(
     rateChanges: [],
     filings: [],
   };
+}
+
+/** True from the arrival of `household` until the usual limit of its allowance. */
+export function isInArrivalAllowancePeriod(
+  rules: AllowanceRules,
+  { phase, keyDate, status }: Household,
+  today: IsoDate,
+): boolean {
+  const allowance = DEFAULT_ALLOWANCES[status];
+  if (phase !== 'incoming' || keyDate === null || allowance === 'none') return false;
+  return keyDate <= today && countDaysBetween(keyDate, today) < rules[allowance].dayLimits.arrival;
 }
 
 export function convertStayToDraft({ dayLimit, occupants, rates, ...fields }: Stay): StayDraft {

@@ -104,6 +104,12 @@ describe('a claim', () => {
     expect(screen.getAllByText('$150.00 lodging + $100.00 meals')).toHaveLength(10);
   });
 
+  test('says when its estimate counts only one person', async () => {
+    await openRoute(FIRST_CLAIM_ROUTE, { stay: { occupants: { age12OrOverCount: 1, under12Count: 0 } } });
+
+    expect(screen.getByText('estimated claim for one person')).toBeOnTheScreen();
+  });
+
   test('flags a receipt without a photo', async () => {
     await openRoute(FIRST_CLAIM_ROUTE);
 
@@ -179,6 +185,12 @@ describe('a claim', () => {
 });
 
 describe('Home', () => {
+  test('offers to add a stay after arrival', async () => {
+    await openRoute('/', { stay: null });
+
+    expect(screen.getByText('In a hotel? Add your stay')).toBeOnTheScreen();
+  });
+
   test('shows the running stay', async () => {
     await openRoute('/');
 

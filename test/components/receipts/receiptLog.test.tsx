@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
@@ -24,6 +24,12 @@ async function startReceipt(amount) {
   await openLog();
   await pressButton('Add a receipt');
   await enterText('Amount', amount);
+}
+
+async function discardForm() {
+  await pressButton('Close');
+  await pressButton('Discard');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
 }
 
 function listPhotoFiles() {
@@ -131,8 +137,7 @@ describe('photos', () => {
   test('leaves no file behind a discarded form', async () => {
     await startReceipt('5');
     await pressButton('Take photo');
-    await pressButton('Close');
-    await pressButton('Discard');
+    await discardForm();
 
     expect(listPhotoFiles()).toEqual([]);
   });
@@ -153,8 +158,7 @@ describe('photos', () => {
     await pressButton(/Dinner/);
     await pressButton('View photo 1');
     await pressButton('Remove photo');
-    await pressButton('Close');
-    await pressButton('Discard');
+    await discardForm();
 
     expect(listPhotoFiles()).toHaveLength(1);
   });

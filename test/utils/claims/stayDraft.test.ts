@@ -1,4 +1,5 @@
 import { createStay } from '../../../dev/samples/support/moneyRecords';
+import { describeCheckOut } from '../../../src/utils/claims/describeStay';
 import { validateRateChange } from '../../../src/utils/claims/ratesDraft';
 import {
   convertStayToDraft,
@@ -69,4 +70,11 @@ test('rejects a second rate change on the same date', () => {
   );
 
   expect(errors).toEqual({ startDate: 'The rates already change on that day. Edit that change instead.' });
+});
+
+test.each([
+  ['2027-07-15', '30 nights in all.'],
+  ['2027-07-26', '41 nights in all, 11 more than approved. Ask for an extension.'],
+])('compares a check-out on %s with the 30 approved nights', (checkOutDate, expected) => {
+  expect(describeCheckOut(convertStayToDraft(createStay({ checkOutDate })))).toBe(expected);
 });
