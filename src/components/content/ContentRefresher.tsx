@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { AUTOMATIC_CHECK_DELAY_MS, AUTOMATIC_CHECK_INTERVAL_MS } from '../../config/contentRefreshLimits';
-import { useBackgroundRefresh } from '../../services/content/contentRefreshQueries';
+import { AUTOMATIC_CHECK_DELAY_MS } from '../../config/contentRefreshLimits';
+import { useRefreshContentDaily } from '../../services/content/contentRefreshQueries';
 import { useDependencies } from '../../services/dependencies';
 
 /** Checks for newer content at most once a day, a few seconds after the app enters the foreground. */
 export function ContentRefresher(): ReactNode {
   const { appLifecycle } = useDependencies();
-  const refreshIfDue = useBackgroundRefresh(AUTOMATIC_CHECK_INTERVAL_MS);
+  const refreshIfDue = useRefreshContentDaily();
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
