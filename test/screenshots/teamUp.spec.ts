@@ -1,4 +1,6 @@
 import { test } from '@playwright/test';
+import { createHttpRelayClient } from '../../src/services/sync/httpRelayClient';
+import { deriveHandshakePairIds } from '../../src/utils/sync/keyAgreement';
 import { captureScreen } from '../support/captureScreen';
 import { clickButton, openPreview } from '../support/previewPage';
 import { startRelay } from '../support/startRelay';
@@ -9,10 +11,12 @@ import {
   submitCode,
   submitIdentity,
 } from '../support/teamUpPage';
+import { createTestPhone, joinWithCode, startHosting } from '../support/testPhone';
 
 const PAIRED_SAMPLES = ['seedIncomingFamily', 'seedPartner'];
 
 let relay;
+const relayClient = createHttpRelayClient(() => relay.url);
 
 test.beforeAll(async () => {
   relay = await startRelay();
@@ -26,6 +30,11 @@ function openWithRelay(page, route, samples = []) {
 async function captureState(page, stateName, expectedText) {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
   await captureScreen(page, `team-up-${stateName}`, { isFullLength: true });
+}
+
+async function scanQrText(page, qrText) {
+  await page.waitForFunction(() => globalThis.fakes.qrScanner.mountedView);
+  await page.evaluate((text) => globalThis.fakes.qrScanner.mountedView.onScan(text), qrText);
 }
 
 test('team up: pairing', async ({ page: hostPage, browser }) => {
@@ -65,8 +74,7 @@ test('team up: expired code', async ({ page }) => {
 test('team up: failures while joining', async ({ page }) => {
   await openWithRelay(page, '/join');
   await submitIdentity(page, JOINER_IDENTITY);
-  await page.waitForFunction(() => globalThis.fakes.qrScanner.mountedView);
-  await page.evaluate(() => globalThis.fakes.qrScanner.mountedView.onScan('WIFI:S:Lodging;;'));
+  await scanQrText(page, 'WIFI:S:Lodging;;');
   await captureState(page, 'join-other-qr-code', 'not a Team Up code');
   await page.evaluate(() => globalThis.fakes.qrScanner.mountedView.onCameraError());
   await captureState(page, 'join-camera-failed', 'The camera didn’t start');
@@ -82,6 +90,72 @@ test('team up: failures while joining', async ({ page }) => {
   await captureState(page, 'join-connecting', 'Finding your partner’s phone');
   await pendingRoutes[0].abort();
   await captureState(page, 'join-offline', 'Can’t connect');
+});
+
+test('team up: creating a code', async ({ page }) => {
+  await page.route(`${relay.url}/pairs/**`, () => {});
+  await openWithRelay(page, '/team-up/invite', ['seedIncomingFamily']);
+  await submitIdentity(page, HOST_IDENTITY);
+  await captureState(page, 'invite-connecting', 'Making your code');
+});
+
+test('team up: invalid public key', async ({ page }) => {
+  await openWithRelay(page, '/team-up/invite', ['seedIncomingFamily']);
+  await submitIdentity(page, HOST_IDENTITY);
+  const pairIds = deriveHandshakePairIds((await readShownCode(page)).replace(' ', ''));
+  const truncatedKeyEnvelope = { seq: 1, nonce: 'A'.repeat(32), ciphertext: 'AAAA' };
+  await relayClient.postEnvelope(pairIds.joiner, truncatedKeyEnvelope);
+  await captureState(page, 'invite-invalid-key', 'The security check failed');
+});
+
+test.describe('team up: scanned code', () => {
+  let host;
+  let invitation;
+
+  test.beforeEach(async ({ page }) => {
+    host = await createTestPhone('Alex', relayClient);
+    host.launchApp();
+    invitation = await startHosting(host);
+    await openWithRelay(page, '/join');
+    await submitIdentity(page, JOINER_IDENTITY);
+  });
+
+  test.afterEach(() => {
+    invitation.abortController.abort();
+    host.terminateApp();
+    return Promise.allSettled([invitation.resultPromise]);
+  });
+
+  test('unknown', async ({ page }) => {
+    await scanQrText(page, 'TEAMUP1:K7TM4QXD');
+    await captureState(page, 'join-unknown-code', 'That code isn’t valid');
+  });
+
+  test('already used', async ({ page }) => {
+    await joinWithCode(await createTestPhone('Robin', relayClient), invitation.code);
+    await scanQrText(page, `TEAMUP1:${invitation.code}`);
+    await captureState(page, 'join-used-code', 'That code was already used');
+  });
+
+  test('number rejected on this phone', async ({ page }) => {
+    await scanQrText(page, `TEAMUP1:${invitation.code}`);
+    await clickButton(page, 'No, it doesn’t');
+    await captureState(page, 'join-number-rejected', 'Good thing you checked');
+  });
+
+  test('number rejected by the host', async ({ page }) => {
+    await scanQrText(page, `TEAMUP1:${invitation.code}`);
+    await clickButton(page, 'Yes, it matches');
+    await host.syncController.rejectPairing((await invitation.resultPromise).secret);
+    await captureState(page, 'join-canceled', 'Team Up was canceled');
+  });
+
+  test('secure store unavailable', async ({ page }) => {
+    await scanQrText(page, `TEAMUP1:${invitation.code}`);
+    await page.evaluate(() => (globalThis.fakes.secretStore.isAvailable = false));
+    await clickButton(page, 'Yes, it matches');
+    await captureState(page, 'join-device-error', 'This phone couldn’t finish');
+  });
 });
 
 test('team up: paired', async ({ page }) => {
