@@ -16,7 +16,7 @@ export function SharingSummary(): ReactNode {
       <ListRow
         icon={Smartphone}
         title="Only on this phone"
-        subtitle="Budget, receipts, letters and appointments."
+        subtitle="Budget, receipts, claims, letters and appointments."
       />
       <ListRow
         icon={Lock}

@@ -52,9 +52,7 @@ function postPublicKey(
   return retryWithBackoff(
     dependencies,
     () => dependencies.relayClient.postEnvelope(pairId, envelope, { signal }),
-    {
-      signal,
-    },
+    { signal },
   );
 }
 

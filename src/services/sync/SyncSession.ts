@@ -7,6 +7,7 @@ import type { SyncState } from '../../utils/sync/syncStatus';
 import { NONCE_BYTES } from '../../utils/sync/wireSchema';
 import type { Dependencies } from '../dependencies';
 import { incrementLastSeq, updatePartnerVersion } from '../pairing/pairingRepository';
+import { replaceDuplicateDeviceId } from '../pairing/replaceDuplicateDeviceId';
 import { createAutoResetEvent, throwIfAborted, waitForDelay, type AutoResetEvent } from './cancellation';
 import { longPollEnvelopes, retryWithBackoff, type RelayDependencies } from './relayRequests';
 import { createStateMessage, matchesPartnerDigest, mergeStateMessage } from './stateMessages';
@@ -30,7 +31,7 @@ export class SyncSession {
   private hasFetched = false;
   /** Null from a change of the table until the send loop has hashed it. */
   private localDigest: string | null = null;
-  private lastPostedDigest: string | null = null;
+  private lastPostedState: Pick<StateMessage, 'deviceId' | 'digest'> | null = null;
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -82,7 +83,9 @@ export class SyncSession {
   private storeStateMessage(message: StateMessage): void {
     const { secret, onMessageStored, onStateChange } = this.options;
     const changedEntries = mergeStateMessage(this.dependencies, secret.side, message);
-    if (changedEntries.length > 0) this.scheduleSend();
+    const hasNewDeviceId =
+      secret.side === 'joiner' && replaceDuplicateDeviceId(this.dependencies, message.deviceId);
+    if (changedEntries.length > 0 || hasNewDeviceId) this.scheduleSend();
     if (this.localDigest !== null) onStateChange({ areDigestsEqual: this.localDigest === message.digest });
     onMessageStored(changedEntries);
   }
@@ -96,7 +99,7 @@ export class SyncSession {
     await this.firstFetchEvent.waitForEvent();
     // The periodic repost repairs every loss: a dropped response, an expired envelope, a restored backup.
     const repostTimer = setInterval(() => {
-      this.lastPostedDigest = null;
+      this.lastPostedState = null;
       this.scheduleSend();
     }, REPOST_INTERVAL_MS);
     try {
@@ -114,9 +117,10 @@ export class SyncSession {
     const { database, randomSource, relayClient } = this.dependencies;
     const { secret, signal, onStateChange } = this.options;
     const message = createStateMessage(database, secret.side);
-    this.localDigest = message.digest;
-    onStateChange({ areDigestsEqual: matchesPartnerDigest(database, message.digest) });
-    if (message.digest === this.lastPostedDigest) return;
+    const { deviceId, digest } = message;
+    this.localDigest = digest;
+    onStateChange({ areDigestsEqual: matchesPartnerDigest(database, digest) });
+    if (digest === this.lastPostedState?.digest && deviceId === this.lastPostedState.deviceId) return;
 
     const seq = incrementLastSeq(database);
     const nonce = randomSource.getRandomBytes(NONCE_BYTES);
@@ -126,7 +130,7 @@ export class SyncSession {
       signal,
     });
     if (result === 'stored') {
-      this.lastPostedDigest = message.digest;
+      this.lastPostedState = { deviceId, digest };
     } else {
       // A restored backup has reused `seq`. The next attempt increments it.
       this.scheduleSend();

@@ -39,6 +39,13 @@ async function editConcurrently(phones, makeEdits) {
   await runSyncCycle();
 }
 
+function readTaskProgress({ database }, task) {
+  return parseTaskProgress(indexEntries(listEntries(database)), task, {
+    deviceId: requireProfile(database).deviceId,
+    partnerDeviceId: readPartner(database).deviceId,
+  });
+}
+
 describe('first sync', () => {
   test('stores the partner’s nickname and device id', async () => {
     const { host, joiner } = await createPairedPhones();
@@ -127,11 +134,20 @@ describe('merging', () => {
       saveTaskState(joiner, { task, state: 'na' });
     });
 
-    const progress = parseTaskProgress(indexEntries(listEntries(host.database)), task, {
-      deviceId: requireProfile(host.database).deviceId,
-      partnerDeviceId: readPartner(host.database).deviceId,
-    });
-    expect(progress).toMatchObject({ state: 'done', partnerState: 'na' });
+    expect(readTaskProgress(host, task)).toMatchObject({ state: 'done', partnerState: 'na' });
+  });
+
+  test('keeps the “Each of you” marks apart on two phones restored from one backup', async () => {
+    const { host, joiner } = await createTwoPhones();
+    const { deviceId } = requireProfile(host.database);
+    joiner.database.runStatement('UPDATE profile SET device_id = ?', [deviceId]);
+    await pairPhones(host, joiner);
+    await runSyncCycle();
+    const task = { id: 'driving-test', assignee: 'each' };
+
+    await editConcurrently([host, joiner], () => saveTaskState(joiner, { task, state: 'done' }));
+
+    expect(readTaskProgress(host, task)).toMatchObject({ state: 'open', partnerState: 'done' });
   });
 
   test('lets an edit replace a value from a clock that is a year ahead', async () => {
