@@ -1,14 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { clickButton, clickTab, findControl, openPreview } from '../support/previewPage';
 import { startRelay } from '../support/startRelay';
-import {
-  HOST_IDENTITY,
-  JOINER_IDENTITY,
-  readShownCode,
-  submitCode,
-  submitIdentity,
-} from '../support/teamUpPage';
 import { completeOnboarding } from './support/completeOnboarding';
+import { pairPages } from './support/pairPages';
 
 /** The longest retry delay, plus a margin. */
 const RECONNECT_TIMEOUT_MS = 75_000;
@@ -19,22 +13,6 @@ test.beforeEach(async () => {
   relay = await startRelay();
 });
 test.afterEach(() => relay.stopRelay());
-
-async function pairPages(hostPage, joinerPage) {
-  await clickTab(hostPage, 'More');
-  await clickButton(hostPage, /^Team Up One checklist/);
-  await clickButton(hostPage, 'Invite my partner');
-  await submitIdentity(hostPage, HOST_IDENTITY);
-  await clickButton(joinerPage, 'Join my partner’s checklist');
-  await submitIdentity(joinerPage, JOINER_IDENTITY);
-  await clickButton(joinerPage, 'Type the code instead');
-  await submitCode(joinerPage, await readShownCode(hostPage));
-  const comparisonNumber = await hostPage.getByText(/^\d{3} \d{3}$/).textContent();
-  await expect(joinerPage.getByText(comparisonNumber)).toBeVisible();
-  for (const page of [hostPage, joinerPage]) await clickButton(page, 'Yes, it matches');
-  await expect(hostPage.getByText('You and Sam')).toBeVisible();
-  await clickButton(hostPage, 'Back');
-}
 
 test('two phones pair, edit offline, reconnect and converge', async ({ browser }) => {
   const contexts = [await browser.newContext(), await browser.newContext()];
