@@ -7,7 +7,12 @@ export const DATA_CREDITS: DataCredit[] = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   { subject: 'Towns', attribution: 'GeoNames (CC BY 4.0)', url: 'https://www.geonames.org/' },
-  { subject: 'Army posts', attribution: 'VisualBases, visualbases.org (CC BY 4.0)' },
+  {
+    subject: 'Army posts',
+    attribution:
+      'VisualBases, visualbases.org (Karl-Heinz Peil, Friedens- und Zukunftswerkstatt e. V.), CC BY 4.0',
+    url: 'https://acephali92.github.io/VisualBases/',
+  },
   { subject: 'Train stations', attribution: 'Deutsche Bahn (CC BY 4.0)' },
   {
     subject: 'Hospitals and sights',
