@@ -1,7 +1,7 @@
 import { panCamera, zoomCamera, type MapCamera, type Point } from './camera';
 
 /** `spread` is the distance between the first two touches, or 0 for a single touch. */
-export type TouchSample = { center: Point; spread: number; touchCount: number };
+type TouchSample = { center: Point; spread: number; touchCount: number };
 
 export function sampleTouches(touches: readonly { pageX: number; pageY: number }[]): TouchSample {
   const [first = { pageX: 0, pageY: 0 }, second = first] = touches;

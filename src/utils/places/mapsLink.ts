@@ -1,7 +1,7 @@
 import type { Place } from '../content/placeSchema';
 
 /** A `search` lets the user pick the match in the maps app, because the exact location is unknown. */
-export type MapsTarget = { kind: 'directions' | 'search'; query: string };
+type MapsTarget = { kind: 'directions' | 'search'; query: string };
 
 /** Matches "Lauterstraße 2, ...", but not a street or town alone. */
 const HOUSE_NUMBER_PATTERN = / \d{1,3}[a-z]?,/;
