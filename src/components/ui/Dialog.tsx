@@ -5,9 +5,17 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
+/** UIKit completes even a non-animated dismissal asynchronously, and an unmounted Modal emits no event. */
+const DISMISSAL_DELAY_MS = 100;
+
+/** Await it between unmounting a Dialog and presenting or dismissing a sheet: iOS runs one transition at a time. */
+export function waitForDialogDismissal(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, DISMISSAL_DELAY_MS));
+}
+
 type DialogProps = { title: string; message?: string; onDismiss: () => void; children: ReactNode };
 
-/** Open for as long as it is mounted. It has no transition: iOS cannot dismiss two modals at once. */
+/** Open for as long as it is mounted. It has no animation, which would outlast DISMISSAL_DELAY_MS. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const styles = useStyles();
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../Dialog';
+import { ConfirmDialog, waitForDialogDismissal } from '../Dialog';
 
 /** Asks before the screen is removed by its Close button, a swipe or Android's back button. */
 export function DiscardChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
@@ -24,7 +24,7 @@ export function DiscardChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
       isDestructive
       onConfirm={() => {
         setPendingAction(null);
-        navigation.dispatch(pendingAction);
+        void waitForDialogDismissal().then(() => navigation.dispatch(pendingAction));
       }}
       onCancel={() => setPendingAction(null)}
     />
