@@ -4,7 +4,7 @@ import type { ExportedFile, ExportResult } from '../../services/files/exportResu
 import { yieldToEventLoop, type ProgressListener } from '../../services/files/progress';
 import { formatCount } from '../../utils/text/formatCount';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { Dialog, waitForDialogDismissal } from '../ui/Dialog';
 import { useShowToast } from '../ui/ToastProvider';
 
 type WriteExport = (onProgress: ProgressListener) => ExportResult | Promise<ExportResult>;
@@ -36,9 +36,8 @@ export function useFileExport(): FileExport {
   async function runExport(writeExport: WriteExport): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setFailure(null);
     setProgressPercent(0);
-    await yieldToEventLoop(); // Shows the progress and closes the dialog before the share sheet can open.
+    await yieldToEventLoop(); // Renders the progress before synchronous work starts.
     try {
       const result = await writeExport((fraction) => setProgressPercent(Math.round(fraction * 100)));
       if (result === 'tooManyPhotos')
@@ -47,11 +46,17 @@ export function useFileExport(): FileExport {
     } catch {
       setFailure({
         message: 'Nothing was lost. Check that the phone has free space.',
-        onRetry: () => void runExport(writeExport),
+        onRetry: () => void retryExport(writeExport),
       });
     }
     setProgressPercent(null);
     isRunningRef.current = false;
+  }
+
+  async function retryExport(writeExport: WriteExport): Promise<void> {
+    setFailure(null);
+    await waitForDialogDismissal();
+    await runExport(writeExport);
   }
 
   const failureDialog = failure && (

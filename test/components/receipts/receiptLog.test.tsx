@@ -206,6 +206,7 @@ describe('export', () => {
     await pressButton('Export receipts');
     dependencies.fileStore.isDiskFull = false;
     await pressButton(/Try again/);
+    await waitFor(() => expect(dependencies.shareSheet.sharedFiles).not.toEqual([]));
 
     expect(dependencies.shareSheet.sharedFiles.map(({ path }) => path)).toEqual([
       'cache/exports/Receipts.zip',
