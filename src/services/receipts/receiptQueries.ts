@@ -9,8 +9,7 @@ import { useDependencies } from '../dependencies';
 import { deleteReceiptWithPhotos, restoreReceipt, type DeletedReceipt } from './receiptDeletion';
 import { listReceipts, saveReceipt, type SaveReceiptResult } from './receiptRepository';
 
-/** The prefix of every query that reads receipts or their photos. */
-export const receiptsQueryKey = ['receipts'];
+const receiptsQueryKey = ['receipts'];
 
 export function useReceiptsQuery(): Receipt[] {
   return useDatabaseQuery(receiptsQueryKey, listReceipts);
