@@ -13,7 +13,7 @@ const MAX_BODY_BYTES = Math.ceil(MAX_CIPHERTEXT_BYTES / 3) * 4 + 1024;
 /** Bounds the upload of a request. It does not apply to a poll's wait. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
-export type RelayServerOptions = {
+type RelayServerOptions = {
   envelopeStore: EnvelopeStore;
   contentBundle?: PublishedBundle;
   rateLimits?: RateLimits;

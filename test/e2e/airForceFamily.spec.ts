@@ -142,7 +142,7 @@ test('an Air Force family pairs, files TLA claims for 41 nights and settles', as
     await clickButton(spousePage, 'Back');
   });
 
-  await test.step('switching to settled changes both phones and keeps the allowance deadline', async () => {
+  await test.step('switching to settled changes both phones and keeps the open deadlines', async () => {
     await clickTab(spousePage, 'More');
     await clickButton(spousePage, /^Settings/);
     await clickButton(spousePage, /^Your move/);
@@ -154,6 +154,7 @@ test('an Air Force family pairs, files TLA claims for 41 nights and settles', as
       await expect(findControl(page, 'heading', 'At home in K‑Town')).toBeVisible();
       await clickTab(page, 'Checklist');
       await expect(findTaskRow(page, 'Start your housing allowance')).toContainText('Deadline Nov 5');
+      await expect(findTaskRow(page, 'TRICARE plan')).toContainText('Deadline Sep 25');
     }
   });
 

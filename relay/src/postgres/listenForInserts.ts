@@ -6,7 +6,7 @@ import { INSERT_CHANNEL } from './statements';
 const RECONNECT_DELAY_MS = 500;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 
-export type ListenConnection = { isConnected(): boolean; closeConnection(): Promise<void> };
+type ListenConnection = { isConnected(): boolean; closeConnection(): Promise<void> };
 
 /**
  * Holds this instance's LISTEN connection and forwards each notification to `registry`. Rejects if the first
