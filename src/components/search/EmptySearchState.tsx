@@ -14,7 +14,14 @@ type EmptySearchStateProps = { isPending: boolean; message: string; action: Butt
 export function EmptySearchState({ isPending, message, action }: EmptySearchStateProps): ReactNode {
   const { colors } = useTheme();
   if (isPending)
-    return <ActivityIndicator aria-label="Searching" color={colors.primary} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Searching"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
   return (
     <EmptyState icons={[BookOpen, SearchX, Signpost]} title="No matches" message={message} action={action} />
   );
