@@ -25,7 +25,14 @@ function buildIosRuntime() {
     process.execPath,
     ['node_modules/expo-widgets/scripts/build-bundle.mjs', process.cwd(), '--bundle-output', temporaryPath],
     {
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // app.config.ts requires it for a release bundle. The widget runtime does not use it.
+        EXPO_PUBLIC_RELAY_URL: 'https://relay.invalid',
+      },
       stdio: 'pipe',
     },
   );
