@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 type Theme = { colors: Colors; isDark: boolean };
@@ -6,8 +7,10 @@ type Theme = { colors: Colors; isDark: boolean };
 const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
 const DARK_THEME: Theme = { colors: darkColors, isDark: true };
 
+export const IsDarkContext = createContext(false);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(IsDarkContext) ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Creates the light and dark style sheets once and returns a hook that selects the current one. */

@@ -4,7 +4,7 @@ import Castle from 'lucide-react-native/icons/castle';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContentQuery } from '../../services/content/contentQueries';
@@ -34,12 +34,18 @@ function EmptyTaskList(): ReactNode {
   );
 }
 
-export function TaskList({ filter, header }: { filter: TaskFilter; header: ReactElement }): ReactNode {
+type TaskListProps = { filter: TaskFilter; header: ReactElement };
+
+/** Memoized, so that the pending and success states of a check-off do not render the list again. */
+const TaskSections = memo(function TaskSections({
+  filter,
+  header,
+  onToggle,
+}: TaskListProps & { onToggle: (task: Task) => void }): ReactNode {
   const { tasks } = useChecklist();
   const { taskSections } = useContentQuery();
   const role = useProfileQuery()?.role ?? null;
   const statusContext = useTaskStatusContext();
-  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: filter === 'open' });
   // Sections that start unfinished stay expanded, so the last check-off does not collapse one under the thumb.
   const [expandedSectionIds, setExpandedSectionIds] = useState(
     () => new Set(tasks.filter(isOpenForAnyone).map((task) => task.sectionId)),
@@ -54,7 +60,7 @@ export function TaskList({ filter, header }: { filter: TaskFilter; header: React
     if (item.type === 'task') {
       return (
         <CardCell isFirst={item.isFirst} isLast={item.isLast}>
-          <TaskRow task={item.task} statusContext={statusContext} onToggle={toggleTask} />
+          <TaskRow task={item.task} statusContext={statusContext} onToggle={onToggle} />
         </CardCell>
       );
     }
@@ -81,17 +87,24 @@ export function TaskList({ filter, header }: { filter: TaskFilter; header: React
   }
 
   return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={EmptyTaskList}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+export function TaskList({ filter, header }: TaskListProps): ReactNode {
+  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: filter === 'open' });
+  return (
     <>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        ListHeaderComponent={header}
-        ListEmptyComponent={EmptyTaskList}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-      />
+      <TaskSections filter={filter} header={header} onToggle={toggleTask} />
       {blockedTaskDialog}
     </>
   );

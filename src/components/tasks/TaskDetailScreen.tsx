@@ -7,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { ListItem } from '../ui/ListItem';
 import { MarkdownBody } from '../ui/MarkdownBody';
@@ -55,25 +56,30 @@ export function TaskDetailScreen({ taskId }: { taskId: string }): ReactNode {
         <Banner icon={CalendarClock} tone="primary" title="When:" message={template.offeredDays} />
       )}
       {template && <MarkdownBody markdown={template.body} />}
-      {template && template.bring.length > 0 && (
-        <Section title="What to bring">
-          <Card>
-            {template.bring.map((item) => (
-              <ListItem key={item}>
-                <AppText>{item}</AppText>
-              </ListItem>
-            ))}
-          </Card>
-        </Section>
-      )}
-      <TaskResources task={task} />
-      <TaskLinkSection title="Waits for" tasks={tasks.filter(({ id }) => task.dependencyIds.includes(id))} />
-      <TaskLinkSection
-        title="Unlocks"
-        tasks={tasks.filter(({ dependencyIds }) => dependencyIds.includes(task.id))}
-      />
-      <TaskNotes taskId={task.id} />
-      {template && <SourceNote sourceIds={template.sourceIds} />}
+      <DeferredContent>
+        {template && template.bring.length > 0 && (
+          <Section title="What to bring">
+            <Card>
+              {template.bring.map((item) => (
+                <ListItem key={item}>
+                  <AppText>{item}</AppText>
+                </ListItem>
+              ))}
+            </Card>
+          </Section>
+        )}
+        <TaskResources task={task} />
+        <TaskLinkSection
+          title="Waits for"
+          tasks={tasks.filter(({ id }) => task.dependencyIds.includes(id))}
+        />
+        <TaskLinkSection
+          title="Unlocks"
+          tasks={tasks.filter(({ dependencyIds }) => dependencyIds.includes(task.id))}
+        />
+        <TaskNotes taskId={task.id} />
+        {template && <SourceNote sourceIds={template.sourceIds} />}
+      </DeferredContent>
     </Screen>
   );
 }
