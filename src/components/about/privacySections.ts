@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -32,6 +33,7 @@ export const PRIVACY_SECTIONS = [
         subtitle:
           'To change phones, save your own backup in Settings. An iPhone may back up the countdown and task titles that it keeps for widgets.',
       },
+      { icon: LayoutGrid, title: 'A widget isn’t private', subtitle: 'On Android, other apps can read the countdown and task titles while it’s on your home screen.' },
     ],
   },
   {

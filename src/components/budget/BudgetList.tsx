@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { spendingCapsPreference } from '../../services/budget/budgetPreferences';
 import { useBudgetItems } from '../../services/budget/useBudgetItems';
 import { usePreferenceQuery } from '../../services/preferences/preferenceQueries';
@@ -16,7 +16,7 @@ import { CATEGORY_APPEARANCE } from './categoryAppearance';
 import { CurrencySummaryCard } from './CurrencySummaryCard';
 import { IncludeReceiptsSwitch } from './IncludeReceiptsSwitch';
 
-function BudgetRow({
+const BudgetRow = memo(function BudgetRow({
   item: { id, source, category, note, amountCents, currency },
 }: {
   item: BudgetItem;
@@ -33,7 +33,7 @@ function BudgetRow({
       onPress={() => router.navigate(formRoute)}
     />
   );
-}
+});
 
 export function BudgetList(): ReactNode {
   const items = useBudgetItems();

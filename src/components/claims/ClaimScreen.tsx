@@ -29,6 +29,7 @@ import { ExportProgress } from '../money/ExportProgress';
 import { useFileExport } from '../money/useFileExport';
 import { Banner } from '../ui/Banner';
 import { Card, RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DetailHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
@@ -125,7 +126,8 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactNode {
           />
         )}
       </RowGroup>
-      <ReceiptsWithoutPhoto entries={claim.entries} />
+      <DeferredContent>
+<ReceiptsWithoutPhoto entries={claim.entries} />
       <Section title="Papers to bring">
         <BulletCard texts={allowanceRules[claim.stay.allowance].papers} />
       </Section>
@@ -138,7 +140,8 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactNode {
           onChange={markClaim}
         />
       </Section>
-      {failureDialog}
+      </DeferredContent>
+{failureDialog}
     </Screen>
   );
 }

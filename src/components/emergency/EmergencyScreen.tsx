@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { MarkdownBody } from '../ui/MarkdownBody';
 import { Screen } from '../ui/Screen';
@@ -68,7 +69,8 @@ export function EmergencyScreen(): ReactNode {
         contacts={contacts.filter(({ highlight }) => highlight === 'urgentCare')}
       />
       <PhraseCard phrases={emergencyPhrases} />
-      <EmergencyRooms places={places} />
+      <DeferredContent>
+<EmergencyRooms places={places} />
       <ContactSection
         title="On base"
         contacts={listGroupContacts('onBase')}
@@ -98,7 +100,8 @@ export function EmergencyScreen(): ReactNode {
       <CollapsedSources
         sourceIds={[...contacts, ...emergencyTips, ...dsnPrefixes].flatMap(({ sourceIds }) => sourceIds)}
       />
-    </Screen>
+    </DeferredContent>
+</Screen>
   );
 }
 

@@ -10,6 +10,7 @@ import { TaskLinkSection } from '../tasks/TaskLinkSection';
 import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { MarkdownBody } from '../ui/MarkdownBody';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
@@ -44,7 +45,8 @@ export function GuideDetailScreen({ guideId }: { guideId: string }): ReactNode {
       </AppText>
       <AnswerCard answer={guide.answer} />
       <MarkdownBody markdown={guide.body} />
-      <TaskLinkSection
+      <DeferredContent>
+<TaskLinkSection
         title="On your checklist"
         tasks={tasks.filter(({ id }) => guide.taskIds.includes(id))}
       />
@@ -58,6 +60,7 @@ export function GuideDetailScreen({ guideId }: { guideId: string }): ReactNode {
         </Section>
       )}
       <SourceNote sourceIds={guide.sourceIds} />
-    </Screen>
+    </DeferredContent>
+</Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useLetterSummaries, useNoticeCalendar } from '../../services/letters/le
 import type { Tone } from '../../theme/colors';
 import type { LetterTemplate } from '../../utils/content/letterSchema';
 import { RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { EmptyState } from '../ui/EmptyState';
 import { DetailHeader } from '../ui/Headers';
 import { ListRow } from '../ui/ListRow';
@@ -66,7 +67,9 @@ export function LettersScreen(): ReactNode {
     <Screen header={<DetailHeader title="Letters" />}>
       <SavedLetters />
       <TemplateSection title="End a contract" category="cancellation" tone="primary" />
-      <TemplateSection title="Home and bills" category="other" tone="warning" />
-    </Screen>
+      <DeferredContent>
+<TemplateSection title="Home and bills" category="other" tone="warning" />
+    </DeferredContent>
+</Screen>
   );
 }

@@ -18,6 +18,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { Screen } from '../ui/Screen';
@@ -106,9 +107,11 @@ export function PlaceDetailScreen({ placeId }: { placeId: string }): ReactNode {
         />
       )}
       <PlaceHours place={place} />
-      <RelatedContent placeId={place.id} />
+      <DeferredContent>
+<RelatedContent placeId={place.id} />
       <SourceNote sourceIds={place.sourceIds} />
-      {fallbackDialog}
+      </DeferredContent>
+{fallbackDialog}
     </Screen>
   );
 }

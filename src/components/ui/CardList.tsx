@@ -12,6 +12,8 @@ type CardListProps<Item> = {
   sections: readonly CardListSection<Item>[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  /** Replaces the plain SectionHeader of a section that has a title. */
+  renderTitle?: (title: string, items: readonly Item[]) => ReactElement;
   /** The list scrolls to the top when this value changes. Pass the current query or filter. */
   scrollResetKey?: string;
   /** Lets the last row scroll clear of the screen's FloatingButton. */
@@ -22,7 +24,7 @@ type CardListProps<Item> = {
 };
 
 type Cell<Item> =
-  | { type: 'title'; key: string; title: string }
+  | { type: 'title'; key: string; title: string; items: readonly Item[] }
   | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 function listCells<Item>(
@@ -37,7 +39,7 @@ function listCells<Item>(
     isLast: index === items.length - 1,
   }));
   if (title === undefined || items.length === 0) return rowCells;
-  return [{ type: 'title', key: `title:${title}`, title }, ...rowCells];
+  return [{ type: 'title', key: `title:${title}`, title, items }, ...rowCells];
 }
 
 /** A virtualized list that draws each non-empty section as a card of rows below its title. */
@@ -45,6 +47,7 @@ export function CardList<Item>({
   sections,
   getKey,
   renderRow,
+  renderTitle = (title) => <SectionHeader title={title} />,
   scrollResetKey,
   hasFloatingButton = false,
   header,
@@ -58,7 +61,7 @@ export function CardList<Item>({
   }, [scrollResetKey]);
 
   function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
-    if (cell.type === 'title') return <SectionHeader title={cell.title} />;
+    if (cell.type === 'title') return renderTitle(cell.title, cell.items);
     return (
       <View style={cell.isLast && styles.lastRow}>
         <CardCell isFirst={cell.isFirst} isLast={cell.isLast}>

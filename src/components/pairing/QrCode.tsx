@@ -1,0 +1,18 @@
+import { create as createQrCode } from 'qrcode';
+import { memo, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../theme/useTheme';
+
+/** Always dark, because not every scanner reads an inverted code. The parent supplies the white margin. */
+export const QrCode = memo(function QrCode({ value, size }: { value: string; size: number }): ReactNode {
+  const { colors } = useTheme();
+  const { modules } = createQrCode(value, { errorCorrectionLevel: 'H' });
+  const squarePaths = Array.from(modules.data, (isDark, index) =>
+    isDark ? `M${index % modules.size} ${Math.floor(index / modules.size)}h1v1h-1z` : '',
+  );
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${modules.size} ${modules.size}`}>
+      <Path d={squarePaths.join('')} fill={colors.onPaper} />
+    </Svg>
+  );
+});
