@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { radii, spacing } from '../../theme/dimensions';
 import { formatDateWithYear } from '../../utils/calendar/formatDate';
@@ -20,7 +20,7 @@ const PICTURE_HEIGHT = 150;
 
 export function AboutScreen(): ReactNode {
   const { appVersion } = useDependencies();
-  const content = useContentQuery();
+  const content = useContent();
   const openLink = useOpenLink();
   return (
     <Screen header={<DetailHeader title="About" />}>

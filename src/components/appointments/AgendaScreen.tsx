@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAgenda } from '../../services/appointments/useAgenda';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { listPastSections, listUpcomingSections } from '../../utils/appointments/agendaSections';
@@ -31,7 +31,7 @@ const ADD_ACTION = {
 export function AgendaScreen(): ReactNode {
   const agenda = useAgenda();
   const today = useToday();
-  const { holidays } = useContentQuery();
+  const { holidays } = useContent();
   const [selectedPeriod, setSelectedPeriod] = useState<Period>('upcoming');
   const hasPastItems = agenda.pastItems.length > 0;
   const period = hasPastItems ? selectedPeriod : 'upcoming';

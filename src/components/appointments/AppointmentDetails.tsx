@@ -5,7 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useMinuteTimestampMs, useToday } from '../../services/time/useClockValue';
 import type { Appointment } from '../../utils/appointments/appointment';
@@ -25,7 +25,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
   const { clock } = useDependencies();
   const today = useToday();
   const isAppointmentUpcoming = isUpcoming(appointment, useMinuteTimestampMs(), clock);
-  const directoryPlace = useContentQuery().places.find(({ id }) => id === appointment.placeId);
+  const directoryPlace = useContent().places.find(({ id }) => id === appointment.placeId);
   const hasReminder = appointment.reminderMinutes !== null;
   return (
     <>

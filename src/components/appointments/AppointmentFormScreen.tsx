@@ -4,7 +4,7 @@ import {
   useSaveAppointmentMutation,
 } from '../../services/appointments/appointmentQueries';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useRequestNotificationPermissionMutation } from '../../services/reminders/permissionQueries';
 import {
@@ -35,7 +35,7 @@ export function AppointmentFormScreen({
   const { clock, randomSource } = useDependencies();
   const { household } = useChecklist();
   const appointment = useAppointmentsQuery().find(({ id }) => id === appointmentId);
-  const place = useContentQuery().places.find(({ id }) => id === placeId);
+  const place = useContent().places.find(({ id }) => id === placeId);
   const saveAppointmentMutation = useSaveAppointmentMutation();
   const requestPermissionMutation = useRequestNotificationPermissionMutation();
   const form = useSheetForm<AppointmentDraft>({

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import type { Appointment } from '../../utils/appointments/appointment';
 import { formatPlace } from '../../utils/appointments/appointmentDraft';
@@ -22,7 +22,7 @@ function PlaceSuggestions({
   query: string;
   onSelect: (place: Place) => void;
 }): ReactNode {
-  const { places } = useContentQuery();
+  const { places } = useContent();
   const { results } = useTextSearch({ items: places, getFields: getPlaceSearchFields, query });
   return (
     <RowGroup>

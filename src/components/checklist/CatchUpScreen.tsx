@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import type { ReactNode } from 'react';
 import { useChecklist, useCompleteCatchUpMutation } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import type { Task } from '../../utils/checklist/task';
 import { groupTasksBySection, listCatchUpTasks } from '../../utils/checklist/taskSections';
 import { formatCount } from '../../utils/text/formatCount';
@@ -19,7 +19,7 @@ import { Touchable } from '../ui/Touchable';
 
 export function CatchUpScreen(): ReactNode {
   const catchUpTasks = listCatchUpTasks(useChecklist().tasks);
-  const { taskSections } = useContentQuery();
+  const { taskSections } = useContent();
   const completeCatchUpMutation = useCompleteCatchUpMutation();
   const form = useSheetForm<{ selectedIds: string[] }>({
     initialValues: { selectedIds: [] },

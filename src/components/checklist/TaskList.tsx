@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useProfileQuery } from '../../services/profile/profileQueries';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import type { Task } from '../../utils/checklist/task';
@@ -43,7 +43,7 @@ const TaskSections = memo(function TaskSections({
   onToggle,
 }: TaskListProps & { onToggle: (task: Task) => void }): ReactNode {
   const { tasks } = useChecklist();
-  const { taskSections } = useContentQuery();
+  const { taskSections } = useContent();
   const role = useProfileQuery()?.role ?? null;
   const statusContext = useTaskStatusContext();
   // Sections that start unfinished stay expanded, so the last check-off does not collapse one under the thumb.

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useClaim, type ClaimReference } from '../../services/claims/claimQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
 import { listReportedDays, type Claim } from '../../utils/claims/buildClaim';
 import { formatClaimTitle, formatDateRange } from '../../utils/claims/describeClaim';
@@ -47,7 +47,7 @@ function DayResults({ claim }: { claim: Claim }): ReactNode {
 }
 
 export function CalculationScreen(reference: ClaimReference): ReactNode {
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const claim = useClaim(reference);
   if (!claim) return <NotFoundScreen />;
   const { notes, sourceIds } = allowanceRules[claim.stay.allowance];

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useClaimPeriods } from '../../services/claims/claimQueries';
 import { useStaysQuery } from '../../services/claims/stayQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { ALLOWANCE_TERMS, describeStayProgress } from '../../utils/claims/describeClaim';
 import { findRunningStay } from '../../utils/claims/stay';
@@ -18,7 +18,7 @@ import { ReadyClaimRow } from './ReadyClaimRow';
 
 /** Home's section for a running stay and the claims that are ready to file. */
 export function ClaimHighlights(): ReactNode {
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const today = useToday();
   const { household } = useChecklist();
   const stays = useStaysQuery();

@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import type { RatesDraft } from '../../utils/claims/ratesDraft';
 import type { Allowance } from '../../utils/claims/stay';
 import { convertEuroCents, parseExchangeRateMicros } from '../../utils/money/exchangeRate';
@@ -24,7 +24,7 @@ function describeExchangeRate(text: string): string {
 }
 
 export function RateFields({ allowance, getControlProps }: RateFieldsProps): ReactNode {
-  const { perDiemUrl } = useContentQuery().allowanceRules;
+  const { perDiemUrl } = useContent().allowanceRules;
   const openLink = useOpenLink();
   const exchangeRateProps = getControlProps('exchangeRate');
   return (

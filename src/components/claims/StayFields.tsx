@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { ALLOWANCE_TERMS } from '../../utils/claims/describeClaim';
 import { describeCheckOut } from '../../utils/claims/describeStay';
 import { STAY_TYPE_LABELS, type Allowance } from '../../utils/claims/stay';
@@ -30,7 +30,7 @@ const ALLOWANCE_OPTIONS: RadioCardOption<Allowance>[] = [
 ];
 
 export function StayLengthFields({ form }: StayFieldsProps): ReactNode {
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const { allowance } = form.values;
   return (
     <>
@@ -80,7 +80,7 @@ function OccupantFields({ form }: StayFieldsProps): ReactNode {
 }
 
 export function AllStayFields({ form }: StayFieldsProps): ReactNode {
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const { allowance, stayType } = form.values;
 
   /** Each combination has its own limit. Selecting the current one again keeps an extension. */

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useDeleteStayMutation, useSaveStayMutation, useStaysQuery } from '../../services/claims/stayQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useToday } from '../../services/time/useClockValue';
 import { renumberFilings, type Stay } from '../../utils/claims/stay';
@@ -65,7 +65,7 @@ function StayForm({ stay, mode }: { stay: Stay; mode: keyof typeof FORM_MODES })
 
 function NewStayForm(): ReactNode {
   const { randomSource } = useDependencies();
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const { household } = useChecklist();
   const today = useToday();
   const [id] = useState(() => randomSource.createUuid());

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 import type { ContentCheck } from '../../services/content/contentCheckRepository';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useLastCheckQuery, useRefreshContentMutation } from '../../services/content/contentRefreshQueries';
 import type { RefreshResult } from '../../services/content/refreshContent';
 import { getToday, type Clock } from '../../services/device/clock';
@@ -32,7 +32,7 @@ function announceResult(result: RefreshResult): void {
 
 export function ContentSettings(): ReactNode {
   const { colors } = useTheme();
-  const { version, publishedAt } = useContentQuery();
+  const { version, publishedAt } = useContent();
   const lastCheck = useLastCheckQuery();
   const lastCheckText = useClockValue((clock) => describeLastCheck(lastCheck, clock));
   const refresh = useRefreshContentMutation();

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklistQuery } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { spacing } from '../../theme/dimensions';
 import type { Contact } from '../../utils/content/emergencySchema';
 import { applyStatusHighlights } from '../../utils/emergency/applyStatusHighlights';
@@ -52,7 +52,7 @@ function CollapsedSources({ sourceIds }: { sourceIds: string[] }): ReactNode {
 
 /** Opens before onboarding and while the database is unreadable, so it must work without stored data. */
 export function EmergencyScreen(): ReactNode {
-  const content = useContentQuery();
+  const content = useContent();
   const { emergencyPhrases, emergencyTips, dsnPrefixes, places } = content;
   const status = useChecklistQuery()?.household.status ?? null;
   const contacts = applyStatusHighlights(content.contacts, status);

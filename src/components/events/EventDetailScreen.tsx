@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { describeEventDate, getNextEventDate, getStartTime } from '../../utils/events/eventDates';
 import { SaveEventButton } from '../appointments/SaveEventButton';
@@ -20,7 +20,7 @@ import { Screen } from '../ui/Screen';
 import { SourceNote } from '../ui/SourceNote';
 
 export function EventDetailScreen({ eventId }: { eventId: string }): ReactNode {
-  const event = useContentQuery().events.find(({ id }) => id === eventId);
+  const event = useContent().events.find(({ id }) => id === eventId);
   const today = useToday();
   if (!event)
     return (

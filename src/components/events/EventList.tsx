@@ -4,7 +4,7 @@ import Music from 'lucide-react-native/icons/music';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { spacing } from '../../theme/dimensions';
 import type { IsoDate } from '../../utils/calendar/isoDate';
@@ -37,7 +37,7 @@ function EventRow({ event, today }: { event: CommunityEvent; today: IsoDate }): 
 }
 
 function WeeklyEvents(): ReactNode {
-  const places = useContentQuery().places.filter(({ isWeeklyEvent }) => isWeeklyEvent);
+  const places = useContent().places.filter(({ isWeeklyEvent }) => isWeeklyEvent);
   if (places.length === 0) return null;
   return (
     <Section title="Every week">
@@ -51,7 +51,7 @@ function WeeklyEvents(): ReactNode {
 }
 
 export function EventList(): ReactNode {
-  const { events } = useContentQuery();
+  const { events } = useContent();
   const today = useToday();
   return (
     <CardList

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import type { GlossaryTerm } from '../../utils/content/glossarySchema';
@@ -23,7 +23,7 @@ type CategoryFilter = GlossaryTerm['category'] | 'all';
 const FILTER_OPTIONS = createOptions<CategoryFilter>({ all: 'All', military: 'Military', german: 'German' });
 
 export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string }): ReactNode {
-  const { glossary, guides } = useContentQuery();
+  const { glossary, guides } = useContent();
   const { status } = useChecklist().household;
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState<CategoryFilter>('all');

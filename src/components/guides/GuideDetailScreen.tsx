@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { STATUS_LABELS, STATUSES } from '../../utils/checklist/household';
 import { estimateReadingMinutes } from '../../utils/guides/estimateReadingMinutes';
 import { filterGuidesByStatus, GUIDE_TOPIC_LABELS } from '../../utils/guides/selectGuides';
@@ -20,7 +20,7 @@ import { SourceNote } from '../ui/SourceNote';
 import { AnswerCard } from './AnswerCard';
 
 export function GuideDetailScreen({ guideId }: { guideId: string }): ReactNode {
-  const content = useContentQuery();
+  const content = useContent();
   const { household, tasks } = useChecklist();
   const guide = filterGuidesByStatus(content.guides, household.status).find(({ id }) => id === guideId);
   if (!guide) {

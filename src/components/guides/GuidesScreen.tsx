@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { spacing } from '../../theme/dimensions';
 import { PHASE_LABELS, STATUS_LABELS } from '../../utils/checklist/household';
 import type { GuideTopic } from '../../utils/content/guideSchema';
@@ -21,7 +21,7 @@ import { LookupShortcuts } from './LookupShortcuts';
 
 export function GuidesScreen(): ReactNode {
   const { status, phase } = useChecklist().household;
-  const guides = filterGuidesByStatus(useContentQuery().guides, status);
+  const guides = filterGuidesByStatus(useContent().guides, status);
   const [selectedTopic, setSelectedTopic] = useState<GuideTopic | null>(null);
 
   const sections = groupGuides(guides, phase);

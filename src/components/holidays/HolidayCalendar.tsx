@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { tones, type Tone } from '../../theme/colors';
 import { spacing } from '../../theme/dimensions';
@@ -51,7 +51,7 @@ function ClosureDayRow({ day }: { day: ClosureDay }): ReactNode {
 }
 
 export function HolidayCalendar(): ReactNode {
-  const content = useContentQuery();
+  const content = useContent();
   const today = useToday();
   const [countryFilter, setCountryFilter] = useState<CountryFilter>('all');
   const matchesFilter = ({ country }: Pick<ClosureDay, 'country'>): boolean =>

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -19,7 +19,7 @@ type HolidaysSection = 'holidays' | 'hours';
 const SECTION_OPTIONS = createOptions<HolidaysSection>({ holidays: 'Holidays', hours: 'Hours' });
 
 function TypicalHours(): ReactNode {
-  const { typicalHours } = useContentQuery();
+  const { typicalHours } = useContent();
   return (
     <>
       <Banner icon={Info} title="These hours are typical." message="Confirm before you make a trip." />

@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import {
   useLettersQuery,
   useNoticeCalendar,
@@ -24,7 +24,7 @@ import { useLetterExport } from './useLetterExport';
 function FollowUpPreview({ letter }: { letter: SentLetter }): ReactNode {
   const { today } = useNoticeCalendar();
   const saveMutation = useSaveLetterMutation();
-  const documents = fillFollowUp(useContentQuery().letterFollowUp, letter.snapshot, today);
+  const documents = fillFollowUp(useContent().letterFollowUp, letter.snapshot, today);
   const letterExport = useLetterExport({ document: documents.german });
   return (
     <Screen

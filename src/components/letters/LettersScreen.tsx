@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useLetterSummaries, useNoticeCalendar } from '../../services/letters/letterQueries';
 import type { Tone } from '../../theme/colors';
 import type { LetterTemplate } from '../../utils/content/letterSchema';
@@ -43,7 +43,7 @@ function SavedLetters(): ReactNode {
 }
 
 function TemplateSection({ title, category, tone }: TemplateSectionProps): ReactNode {
-  const templates = useContentQuery().letters.filter((template) => template.category === category);
+  const templates = useContent().letters.filter((template) => template.category === category);
   return (
     <Section title={title}>
       <RowGroup>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useLettersQuery } from '../../services/letters/letterQueries';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
@@ -11,7 +11,7 @@ export function NewLetterScreen({ templateId }: { templateId: string }): ReactNo
   const { randomSource } = useDependencies();
   const [letterId] = useState(() => randomSource.createUuid());
   const letter = useLettersQuery().find(({ id }) => id === letterId);
-  const template = useContentQuery().letters.find(({ id }) => id === templateId);
+  const template = useContent().letters.find(({ id }) => id === templateId);
 
   if (letter && letter.status !== 'draft') return <SentLetterScreen letter={letter} />;
   if (!template)

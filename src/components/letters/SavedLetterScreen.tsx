@@ -3,7 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Mail from 'lucide-react-native/icons/mail';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useLettersQuery } from '../../services/letters/letterQueries';
 import { EmptyState } from '../ui/EmptyState';
 import { DetailHeader } from '../ui/Headers';
@@ -15,7 +15,7 @@ import { SentLetterScreen } from './SentLetterScreen';
 
 export function SavedLetterScreen({ letterId }: { letterId: string }): ReactNode {
   const letter = useLettersQuery().find(({ id }) => id === letterId);
-  const template = useContentQuery().letters.find(({ id }) => id === letter?.templateId);
+  const template = useContent().letters.find(({ id }) => id === letter?.templateId);
 
   if (!letter) return <NotFoundScreen title="We couldn’t find that letter" />;
   if (letter.status !== 'draft') return <SentLetterScreen letter={letter} />;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { COMMUNITY_CAMERA, USER_POSITION_ZOOM } from '../../config/map';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import type { MapMarker } from '../../services/device/tileMapView';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
@@ -35,7 +35,7 @@ function describePin({ places, caption, isCluster }: MapPin): string {
 export function PlaceMap({ category, onCategoryChange }: PlaceMapProps): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const { places } = useContentQuery();
+  const { places } = useContent();
   const { userPosition, isLocating, requestPosition, failureBanner } = usePositionRequest();
   const [camera, setCamera] = useState(COMMUNITY_CAMERA);
   const [size, setSize] = useState(ESTIMATED_MAP_SIZE);

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ContentContext, useContentQuery } from '../../services/content/contentQueries';
 import { createQueryClient } from '../../services/database/queryClient';
 import { darkColors, lightColors } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
@@ -26,6 +27,10 @@ function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
+function ContentProvider({ children }: { children: ReactNode }): ReactNode {
+  return <ContentContext value={useContentQuery()}>{children}</ContentContext>;
+}
+
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const { isDark } = useTheme();
   return (
@@ -33,7 +38,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <StatusBar style="auto" />
       <KeyboardProvider>
         <ToastProvider>
-          <QueryProvider>{children}</QueryProvider>
+          <QueryProvider><ContentProvider>{children}</ContentProvider></QueryProvider>
         </ToastProvider>
       </KeyboardProvider>
     </ThemeProvider>

@@ -1,7 +1,7 @@
+import { QrCode } from './QrCode';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useDependencies } from '../../services/dependencies';
 import type { Invitation } from '../../services/pairing/handshake';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
@@ -43,13 +43,7 @@ export function InvitationStep({ code, expiresAtMs }: Invitation): ReactNode {
       {/* Dark on white in both themes, because not every scanner reads an inverted code. */}
       <Card style={[styles.card, { backgroundColor: colors.paper }]}>
         <View accessible role="img" aria-label="QR code for your partner to scan" style={styles.qrCode}>
-          <QRCode
-            value={formatQrText(code)}
-            size={qrSize}
-            ecl="H"
-            color={colors.onPaper}
-            backgroundColor={colors.paper}
-          />
+          <QrCode value={formatQrText(code)} size={qrSize} />
         </View>
         <AppText variant="secondary" color="onPaper" isCentered>
           No camera? Type this instead

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 
-/** Always dark, because not every scanner reads an inverted code. The parent supplies the white margin. */
+/** Draws the dark modules only. The parent supplies the white background and margin. */
 export const QrCode = memo(function QrCode({ value, size }: { value: string; size: number }): ReactNode {
   const { colors } = useTheme();
   const { modules } = createQrCode(value, { errorCorrectionLevel: 'H' });

@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { filterGuidesByStatus } from '../../utils/guides/selectGuides';
 import { buildMapsUrl, getMapsTarget } from '../../utils/places/mapsLink';
 import { useDialer } from '../emergency/useDialer';
@@ -38,7 +38,7 @@ const MAPS_ACTIONS = {
 /** The household's tasks and guides that link to `placeId`. */
 function RelatedContent({ placeId }: { placeId: string }): ReactNode {
   const { household, tasks } = useChecklist();
-  const guides = filterGuidesByStatus(useContentQuery().guides, household.status).filter(({ placeIds }) =>
+  const guides = filterGuidesByStatus(useContent().guides, household.status).filter(({ placeIds }) =>
     placeIds.includes(placeId),
   );
   return (
@@ -61,7 +61,7 @@ function RelatedContent({ placeId }: { placeId: string }): ReactNode {
 }
 
 export function PlaceDetailScreen({ placeId }: { placeId: string }): ReactNode {
-  const { places } = useContentQuery();
+  const { places } = useContent();
   const { dialNumber, fallbackDialog } = useDialer();
   const openLink = useOpenLink();
   const place = places.find(({ id }) => id === placeId);

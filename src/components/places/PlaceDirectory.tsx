@@ -5,7 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useFavoritePlaceIdsQuery } from '../../services/places/favoriteQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { spacing } from '../../theme/dimensions';
@@ -39,7 +39,7 @@ const NO_MATCHES_STATE = {
 } as const;
 
 export function PlaceDirectory({ filter, onFilterChange }: PlaceDirectoryProps): ReactNode {
-  const { places } = useContentQuery();
+  const { places } = useContent();
   const favoriteIds = useFavoritePlaceIdsQuery();
   const { userPosition, isLocating, requestPosition, failureBanner } = usePositionRequest();
   const [query, setQuery] = useState('');

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useUserPositionQuery } from '../../services/places/positionQueries';
 import type { Place } from '../../utils/content/placeSchema';
 import { formatPhoneNumber } from '../../utils/emergency/formatPhoneNumber';
@@ -21,7 +21,7 @@ const PIN_NOTES: Record<Place['pinAccuracy'], string | null> = {
 };
 
 function PhoneRow({ place, onDial }: PlaceFactsProps): ReactNode {
-  const operator = useContentQuery().contacts.find(({ isBaseOperator }) => isBaseOperator);
+  const operator = useContent().contacts.find(({ isBaseOperator }) => isBaseOperator);
   const { phone } = place;
   const dsnText = place.dsn && `From a base phone: DSN ${place.dsn}`;
   if (phone) {

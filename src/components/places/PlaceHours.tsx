@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useMinuteTimestampMs } from '../../services/time/useClockValue';
 import { spacing } from '../../theme/dimensions';
 import { formatWeekday } from '../../utils/calendar/formatDate';
@@ -15,7 +15,7 @@ import { Section } from '../ui/Section';
 
 /** The hours of the next seven days, with holidays applied. Renders nothing if the hours are unknown. */
 export function PlaceHours({ place }: { place: Place }): ReactNode {
-  const { holidays } = useContentQuery();
+  const { holidays } = useContent();
   const today = convertToWallClock(useMinuteTimestampMs(), germanTimeZone).date;
   const weeklyHours = parseWeeklyHours(place.hours);
   if (!weeklyHours) return null;

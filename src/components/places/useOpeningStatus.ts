@@ -1,4 +1,4 @@
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useMinuteTimestampMs } from '../../services/time/useClockValue';
 import type { Tone } from '../../theme/colors';
 import type { Place } from '../../utils/content/placeSchema';
@@ -12,6 +12,6 @@ const STATE_TONES: Record<OpeningStatus['state'], Tone> = {
 };
 
 export function useOpeningStatus(place: Place): OpeningStatus & { tone: Tone } {
-  const status = getOpeningStatus(place, useMinuteTimestampMs(), useContentQuery());
+  const status = getOpeningStatus(place, useMinuteTimestampMs(), useContent());
   return { ...status, tone: STATE_TONES[status.state] };
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { getItemSearchFields, listSearchItems } from '../../utils/search/searchItems';
 import { CardList } from '../ui/CardList';
@@ -14,7 +14,7 @@ import { SearchResultRow } from './SearchResultRow';
 import { SearchSuggestions } from './SearchSuggestions';
 
 export function SearchScreen({ initialQuery = '' }: { initialQuery?: string }): ReactNode {
-  const content = useContentQuery();
+  const content = useContent();
   const checklist = useChecklist();
   const items = useMemo(() => listSearchItems(content, checklist), [content, checklist]);
   const [query, setQuery] = useState(initialQuery);

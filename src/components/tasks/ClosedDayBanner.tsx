@@ -1,6 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeClosedDueDate } from '../../utils/checklist/describeClosedDueDate';
@@ -9,6 +9,6 @@ import { Banner } from '../ui/Banner';
 type ClosedDayBannerProps = { dueDate: IsoDate; notBeforeDate?: IsoDate | null };
 
 export function ClosedDayBanner({ dueDate, notBeforeDate }: ClosedDayBannerProps): ReactNode {
-  const notice = describeClosedDueDate(dueDate, useToday(), useContentQuery().holidays, notBeforeDate);
+  const notice = describeClosedDueDate(dueDate, useToday(), useContent().holidays, notBeforeDate);
   return notice && <Banner icon={CalendarOff} {...notice} />;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
 import { isDeadlineNext } from '../../utils/checklist/dueStatus';
@@ -19,7 +19,7 @@ import { RenewalRow } from './RenewalRow';
 export function TaskDates({ task }: { task: Task }): ReactNode {
   const { household, inputDates } = useChecklist();
   const today = useToday();
-  const inputField = useContentQuery().inputFields.find(({ id }) => id === task.template?.inputField);
+  const inputField = useContent().inputFields.find(({ id }) => id === task.template?.inputField);
   const inputDate = inputField ? (inputDates[inputField.id] ?? null) : null;
   const isOpen = task.state === 'open';
   const dateRows = isOpen ? listTaskDateRows(task, { move: household, inputField, inputDate, today }) : [];

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 export function TaskLetters({ taskId }: { taskId: string }): ReactNode {
-  const letters = useContentQuery().letters.filter((letter) => letter.taskIds.includes(taskId));
+  const letters = useContent().letters.filter((letter) => letter.taskIds.includes(taskId));
   return (
     <RowGroup>
       {letters.map(({ id, title }) => (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import type { Task } from '../../utils/checklist/task';
 import { joinDetails } from '../../utils/text/joinDetails';
 import { GuideRow } from '../guides/GuideRow';
@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 
 /** Links a task to its offices and guides, and to a new appointment. */
 export function TaskResources({ task }: { task: Task }): ReactNode {
-  const content = useContentQuery();
+  const content = useContent();
   const { status } = useChecklist().household;
   const places = content.places.filter((place) => task.template?.placeIds.includes(place.id));
   const guides = content.guides.filter(

@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/dimensions';
 import { formatSourceLabel } from '../../utils/content/formatSourceLabel';
 import type { Source } from '../../utils/content/sourceSchema';
@@ -33,7 +33,7 @@ function SourceRow({ source }: { source: Source }): ReactNode {
 
 /** Lists a content item's sources with publisher, title and date. */
 export function SourceNote({ sourceIds }: { sourceIds: readonly string[] }): ReactNode {
-  const { sources } = useContentQuery();
+  const { sources } = useContent();
   const citedSources = sourceIds.flatMap((sourceId) => sources.find(({ id }) => id === sourceId) ?? []);
   return (
     <View>

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useContentQuery } from '../../services/content/contentQueries';
+import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { groupItems } from '../../utils/collections/groupItems';
 import { listWasteEntries } from '../../utils/guides/wasteEntries';
@@ -13,7 +13,7 @@ import { SourceNote } from '../ui/SourceNote';
 import { BinCard } from './BinCard';
 
 export function WhichBinScreen({ initialQuery = '' }: { initialQuery?: string }): ReactNode {
-  const { wasteBins } = useContentQuery();
+  const { wasteBins } = useContent();
   const entries = useMemo(() => listWasteEntries(wasteBins), [wasteBins]);
   const [query, setQuery] = useState(initialQuery);
   const { results, isPending } = useTextSearch({

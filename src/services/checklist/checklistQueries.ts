@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { HouseholdAnswers } from '../../utils/checklist/household';
 import type { Checklist } from '../../utils/checklist/task';
 import type { TaskReference } from '../../utils/checklist/taskProgress';
-import { useContentQuery } from '../content/contentQueries';
+import { useContent } from '../content/contentQueries';
 import { useDatabaseMutation, type DatabaseMutation } from '../database/useDatabaseMutation';
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import { useDatabaseStatus } from '../database/useDatabaseStatus';
@@ -36,7 +36,7 @@ export const entriesQueryKey = ['entries'];
 /** Returns null before onboarding and while the database is unavailable. */
 export function useChecklistQuery(): Checklist | null {
   const databaseStatus = useDatabaseStatus();
-  const content = useContentQuery();
+  const content = useContent();
   return useDatabaseQuery([...entriesQueryKey, 'checklist', databaseStatus, content.version], (database) =>
     databaseStatus === 'ready' ? readChecklist(database, content) : null,
   );
@@ -56,7 +56,7 @@ export function useTaskNotesQuery(taskId: string): string {
 }
 
 export function useSaveSetupMutation(): DatabaseMutation<SetupChange> {
-  const content = useContentQuery();
+  const content = useContent();
   return useDatabaseMutation([profileQueryKey, entriesQueryKey], (dependencies, change: SetupChange) => {
     saveProfile(dependencies, change.profile);
     saveHousehold(dependencies, content, change.answers);
@@ -64,7 +64,7 @@ export function useSaveSetupMutation(): DatabaseMutation<SetupChange> {
 }
 
 export function useCompleteCatchUpMutation(): DatabaseMutation<TaskReference[]> {
-  const content = useContentQuery();
+  const content = useContent();
   return useDatabaseMutation([entriesQueryKey], (dependencies, doneTasks: TaskReference[]) =>
     completeCatchUp(dependencies, content, doneTasks),
   );
@@ -83,7 +83,7 @@ export function useSaveInputDateMutation(): DatabaseMutation<InputDateChange> {
 }
 
 export function useRenewInputDateMutation(): DatabaseMutation<InputDateChange> {
-  const content = useContentQuery();
+  const content = useContent();
   return useDatabaseMutation([entriesQueryKey], (dependencies, change: InputDateChange) =>
     renewInputDate(dependencies, content, change),
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { buildClaim, type Claim, type ClaimContext } from '../../utils/claims/buildClaim';
 import { listClaimPeriods, type ClaimPeriod } from '../../utils/claims/claimPeriods';
-import { useContentQuery } from '../content/contentQueries';
+import { useContent } from '../content/contentQueries';
 import { useEntriesByDate } from '../receipts/receiptQueries';
 import { useToday } from '../time/useClockValue';
 import { useStaysQuery } from './stayQueries';
@@ -10,7 +10,7 @@ export type ClaimReference = { stayId: string; claimNumber: number };
 
 /** The periods of every stay, earliest first. It reads no receipts, so it is cheap enough for start-up. */
 export function useClaimPeriods(): ClaimPeriod[] {
-  const { allowanceRules } = useContentQuery();
+  const { allowanceRules } = useContent();
   const stays = useStaysQuery();
   const today = useToday();
   return useMemo(
@@ -20,7 +20,7 @@ export function useClaimPeriods(): ClaimPeriod[] {
 }
 
 export function useClaimContext(): ClaimContext {
-  const { allowanceRules: rules } = useContentQuery();
+  const { allowanceRules: rules } = useContent();
   const stays = useStaysQuery();
   const entriesByDate = useEntriesByDate();
   const today = useToday();

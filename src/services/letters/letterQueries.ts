@@ -4,7 +4,7 @@ import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClo
 import type { Letter } from '../../utils/letters/letter';
 import { createNoticeCalendar, type NoticeCalendar } from '../../utils/letters/letterSchedule';
 import { summarizeLetters, type LetterSummary } from '../../utils/letters/summarizeLetter';
-import { useContentQuery } from '../content/contentQueries';
+import { useContent } from '../content/contentQueries';
 import { useDatabaseMutation, type DatabaseMutation } from '../database/useDatabaseMutation';
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import type { Clock } from '../device/clock';
@@ -30,7 +30,7 @@ function getGermanDate(clock: Clock): IsoDate {
 
 /** Deadlines pass at German midnight, wherever the phone is. */
 export function useNoticeCalendar(): NoticeCalendar {
-  const { holidays } = useContentQuery();
+  const { holidays } = useContent();
   const today = useClockValue(getGermanDate);
   return useMemo(() => createNoticeCalendar(holidays, today), [holidays, today]);
 }
@@ -41,7 +41,7 @@ export function useLettersQuery(): Letter[] {
 
 export function useLetterSummaries(): LetterSummary[] {
   const letters = useLettersQuery();
-  const templates = useContentQuery().letters;
+  const templates = useContent().letters;
   const calendar = useNoticeCalendar();
   return useMemo(() => summarizeLetters(letters, templates, calendar), [letters, templates, calendar]);
 }

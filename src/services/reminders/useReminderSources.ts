@@ -2,7 +2,7 @@ import type { ReminderSources } from '../../utils/reminders/buildReminderSchedul
 import { useAppointmentsQuery } from '../appointments/appointmentQueries';
 import { useChecklistQuery } from '../checklist/checklistQueries';
 import { useClaimDates } from '../claims/useClaimDates';
-import { useContentQuery } from '../content/contentQueries';
+import { useContent } from '../content/contentQueries';
 import { useMailByDates } from '../letters/useMailByDates';
 import { usePreferenceQuery } from '../preferences/preferenceQueries';
 import { useProfileQuery } from '../profile/profileQueries';
@@ -15,7 +15,7 @@ export function useReminderSources(): ReminderSources | null {
   const appointments = useAppointmentsQuery();
   const claimDates = useClaimDates();
   const mailByDates = useMailByDates();
-  const { holidays } = useContentQuery();
+  const { holidays } = useContent();
   const notifyDeadlines = usePreferenceQuery(notifyDeadlinesPreference);
   if (checklist === null || profile === null) return null;
   const dailyHour = profile.notifyDaily ? profile.dailyHour : null;

@@ -7,7 +7,7 @@ import {
   type SearchFields,
   type TextIndex,
 } from '../../utils/search/textIndex';
-import { useContentQuery } from '../content/contentQueries';
+import { useContent } from '../content/contentQueries';
 
 type TextSearchOptions<Item> = {
   /** A new `items` or `getFields` reference rebuilds the index, so pass stable values and filter `results`. */
@@ -22,7 +22,7 @@ function useTextIndex<Item>(
   items: readonly Item[],
   getFields: (item: Item) => SearchFields,
 ): TextIndex<Item> | null {
-  const { synonyms } = useContentQuery();
+  const { synonyms } = useContent();
   const [completeIndex, setCompleteIndex] = useState<TextIndex<Item> | null>(null);
 
   useEffect(() => {

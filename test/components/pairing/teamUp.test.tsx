@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import QRCode from 'react-native-qrcode-svg';
+import { QrCode } from '../../../src/components/pairing/QrCode';
 import { seedPartner } from '../../../dev/samples/pairing';
 import { writeEntry } from '../../../src/services/checklist/entryRepository';
 import { saveLastCheck } from '../../../src/services/content/contentCheckRepository';
@@ -172,7 +172,7 @@ describe('inviting', () => {
   }
 
   test('encodes the shown code in the QR code', () => {
-    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(`TEAMUP1:${readShownCode()}`);
+    expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(`TEAMUP1:${readShownCode()}`);
   });
 
   test('returns to Team Up, which names the partner and is up to date', async () => {
