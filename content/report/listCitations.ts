@@ -1,7 +1,7 @@
 import type { ContentBundle } from '../../src/utils/content/bundleSchema';
 
 /** `itemName` locates the citing item in the bundle, such as "tasks/start-housing-allowance". */
-export type Citation = { sourceId: string; itemName: string };
+type Citation = { sourceId: string; itemName: string };
 
 const NAME_FIELDS = ['id', 'name', 'title', 'term', 'prefix', 'country'];
 

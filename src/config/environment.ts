@@ -1,6 +1,6 @@
 export const DEVELOPMENT_RELAY_PORT = 8787;
 
-export type BuildEnvironment = { configuredRelayUrl: string | undefined; isRelease: boolean };
+type BuildEnvironment = { configuredRelayUrl: string | undefined; isRelease: boolean };
 
 /** Expo replaces both expressions with their values when it bundles the app. */
 export const buildEnvironment: BuildEnvironment = {

@@ -1,5 +1,5 @@
 /** A Sunday, four days before Corpus Christi. */
-export const DEFAULT_PREVIEW_TIME = '2027-05-23T08:41+02:00';
+const DEFAULT_PREVIEW_TIME = '2027-05-23T08:41+02:00';
 
 /** The smallest supported phone, which is always captured at 200% text size. */
 export const LARGE_TEXT_VIEWPORT = { width: 320, height: 568 };

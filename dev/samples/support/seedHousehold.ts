@@ -7,7 +7,7 @@ import { addCalendarDays } from '../../../src/utils/calendar/isoDate';
 import type { HouseholdAnswers } from '../../../src/utils/checklist/household';
 
 export type SeedDependencies = Pick<Dependencies, 'database' | 'clock' | 'randomSource'>;
-export type HouseholdSeed = Partial<HouseholdAnswers> & { keyDateOffsetDays?: number };
+type HouseholdSeed = Partial<HouseholdAnswers> & { keyDateOffsetDays?: number };
 
 /** Stores what onboarding would. The default is an incoming active-duty household without a date. */
 export function seedHousehold(

@@ -33,7 +33,12 @@ export const PRIVACY_SECTIONS = [
         subtitle:
           'To change phones, save your own backup in Settings. An iPhone may back up the countdown and task titles that it keeps for widgets.',
       },
-      { icon: LayoutGrid, title: 'A widget isn’t private', subtitle: 'On Android, other apps can read the countdown and task titles while it’s on your home screen.' },
+      {
+        icon: LayoutGrid,
+        title: 'A widget isn’t private',
+        subtitle:
+          'On Android, other apps can read the countdown and task titles while it’s on your home screen.',
+      },
     ],
   },
   {

@@ -127,21 +127,21 @@ function ClaimDetail({ claim }: { claim: Claim }): ReactNode {
         )}
       </RowGroup>
       <DeferredContent>
-<ReceiptsWithoutPhoto entries={claim.entries} />
-      <Section title="Papers to bring">
-        <BulletCard texts={allowanceRules[claim.stay.allowance].papers} />
-      </Section>
-      <Section title="Status">
-        <ChoiceField
-          label="Status"
-          isLabelHidden
-          options={FILING_OPTIONS}
-          value={getFilingStatus(claim)}
-          onChange={markClaim}
-        />
-      </Section>
+        <ReceiptsWithoutPhoto entries={claim.entries} />
+        <Section title="Papers to bring">
+          <BulletCard texts={allowanceRules[claim.stay.allowance].papers} />
+        </Section>
+        <Section title="Status">
+          <ChoiceField
+            label="Status"
+            isLabelHidden
+            options={FILING_OPTIONS}
+            value={getFilingStatus(claim)}
+            onChange={markClaim}
+          />
+        </Section>
       </DeferredContent>
-{failureDialog}
+      {failureDialog}
     </Screen>
   );
 }

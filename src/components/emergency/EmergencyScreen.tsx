@@ -70,38 +70,38 @@ export function EmergencyScreen(): ReactNode {
       />
       <PhraseCard phrases={emergencyPhrases} />
       <DeferredContent>
-<EmergencyRooms places={places} />
-      <ContactSection
-        title="On base"
-        contacts={listGroupContacts('onBase')}
-        notice={
-          hasUnconfirmedNumber && (
-            <Banner
-              icon={Info}
-              title="Numbers other than 112 and 110 may have changed."
-              message="If anyone is in danger, call 112 first."
-            />
-          )
-        }
-      />
-      <ContactSection title="German services" contacts={listGroupContacts('german')} />
-      <ContactSection title="Support lines" contacts={listGroupContacts('support')} />
-      <DsnConverter dsnPrefixes={dsnPrefixes} />
-      <Section title="Good to know">
-        <RowGroup>
-          {emergencyTips.map(({ title, body }) => (
-            <View key={title} style={styles.tip}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <MarkdownBody markdown={body} />
-            </View>
-          ))}
-        </RowGroup>
-      </Section>
-      <CollapsedSources
-        sourceIds={[...contacts, ...emergencyTips, ...dsnPrefixes].flatMap(({ sourceIds }) => sourceIds)}
-      />
-    </DeferredContent>
-</Screen>
+        <EmergencyRooms places={places} />
+        <ContactSection
+          title="On base"
+          contacts={listGroupContacts('onBase')}
+          notice={
+            hasUnconfirmedNumber && (
+              <Banner
+                icon={Info}
+                title="Numbers other than 112 and 110 may have changed."
+                message="If anyone is in danger, call 112 first."
+              />
+            )
+          }
+        />
+        <ContactSection title="German services" contacts={listGroupContacts('german')} />
+        <ContactSection title="Support lines" contacts={listGroupContacts('support')} />
+        <DsnConverter dsnPrefixes={dsnPrefixes} />
+        <Section title="Good to know">
+          <RowGroup>
+            {emergencyTips.map(({ title, body }) => (
+              <View key={title} style={styles.tip}>
+                <AppText variant="bodyStrong">{title}</AppText>
+                <MarkdownBody markdown={body} />
+              </View>
+            ))}
+          </RowGroup>
+        </Section>
+        <CollapsedSources
+          sourceIds={[...contacts, ...emergencyTips, ...dsnPrefixes].flatMap(({ sourceIds }) => sourceIds)}
+        />
+      </DeferredContent>
+    </Screen>
   );
 }
 

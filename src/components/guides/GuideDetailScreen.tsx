@@ -46,21 +46,21 @@ export function GuideDetailScreen({ guideId }: { guideId: string }): ReactNode {
       <AnswerCard answer={guide.answer} />
       <MarkdownBody markdown={guide.body} />
       <DeferredContent>
-<TaskLinkSection
-        title="On your checklist"
-        tasks={tasks.filter(({ id }) => guide.taskIds.includes(id))}
-      />
-      {places.length > 0 && (
-        <Section title="Where to go">
-          <RowGroup>
-            {places.map((place) => (
-              <PlaceRow key={place.id} place={place} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <SourceNote sourceIds={guide.sourceIds} />
-    </DeferredContent>
-</Screen>
+        <TaskLinkSection
+          title="On your checklist"
+          tasks={tasks.filter(({ id }) => guide.taskIds.includes(id))}
+        />
+        {places.length > 0 && (
+          <Section title="Where to go">
+            <RowGroup>
+              {places.map((place) => (
+                <PlaceRow key={place.id} place={place} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <SourceNote sourceIds={guide.sourceIds} />
+      </DeferredContent>
+    </Screen>
   );
 }

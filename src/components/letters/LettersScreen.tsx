@@ -68,8 +68,8 @@ export function LettersScreen(): ReactNode {
       <SavedLetters />
       <TemplateSection title="End a contract" category="cancellation" tone="primary" />
       <DeferredContent>
-<TemplateSection title="Home and bills" category="other" tone="warning" />
-    </DeferredContent>
-</Screen>
+        <TemplateSection title="Home and bills" category="other" tone="warning" />
+      </DeferredContent>
+    </Screen>
   );
 }

@@ -31,7 +31,9 @@ export function DayList<Item extends Money>({
       sections={days.map(([date, items]) => ({ title: date, items }))}
       getKey={getItemKey}
       renderRow={renderItem}
-      renderTitle={(date, items) => <SectionHeader title={formatMediumDate(date, today)} detail={formatTotals(sumByCurrency(items))} />}
+      renderTitle={(date, items) => (
+        <SectionHeader title={formatMediumDate(date, today)} detail={formatTotals(sumByCurrency(items))} />
+      )}
       header={<View style={styles.header}>{header}</View>}
       hasFloatingButton
     />

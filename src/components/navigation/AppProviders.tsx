@@ -38,7 +38,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <StatusBar style="auto" />
       <KeyboardProvider>
         <ToastProvider>
-          <QueryProvider><ContentProvider>{children}</ContentProvider></QueryProvider>
+          <QueryProvider>
+            <ContentProvider>{children}</ContentProvider>
+          </QueryProvider>
         </ToastProvider>
       </KeyboardProvider>
     </ThemeProvider>

@@ -1,4 +1,3 @@
-import { QrCode } from './QrCode';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { PairingStep } from './PairingStep';
 import { ProgressNote } from './ProgressNote';
+import { QrCode } from './QrCode';
 
 const MAX_QR_SIZE = 228;
 const CARD_PADDING = spacing.xxl;

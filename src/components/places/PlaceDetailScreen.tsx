@@ -108,10 +108,10 @@ export function PlaceDetailScreen({ placeId }: { placeId: string }): ReactNode {
       )}
       <PlaceHours place={place} />
       <DeferredContent>
-<RelatedContent placeId={place.id} />
-      <SourceNote sourceIds={place.sourceIds} />
+        <RelatedContent placeId={place.id} />
+        <SourceNote sourceIds={place.sourceIds} />
       </DeferredContent>
-{fallbackDialog}
+      {fallbackDialog}
     </Screen>
   );
 }

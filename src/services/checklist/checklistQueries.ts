@@ -28,7 +28,7 @@ import {
 import type { LimitedWriteResult } from './entryRepository';
 import { completeCatchUp, saveHousehold } from './householdRepository';
 
-export type SetupChange = { answers: HouseholdAnswers; profile: ProfileChanges };
+type SetupChange = { answers: HouseholdAnswers; profile: ProfileChanges };
 
 /** The prefix of every query that reads the entry table. Every write to that table invalidates it. */
 export const entriesQueryKey = ['entries'];

@@ -8,7 +8,7 @@ import { formatLongDate, formatWeekday } from '../calendar/formatDate';
 import type { IsoDate } from '../calendar/isoDate';
 import type { Holiday } from '../content/holidaySchema';
 
-export type ClosedDayNotice = { title: string; message: string };
+type ClosedDayNotice = { title: string; message: string };
 
 /** Returns null if offices are open on `dueDate` or if it has passed. */
 export function describeClosedDueDate(

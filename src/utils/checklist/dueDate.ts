@@ -2,7 +2,7 @@ import { addCalendarDays, addCalendarMonths, type IsoDate } from '../calendar/is
 import type { DueRule, TaskTemplate } from '../content/taskSchema';
 import type { TaskSchedule } from './task';
 
-export type TaskDates = { keyDate: IsoDate | null; inputDate: IsoDate | null };
+type TaskDates = { keyDate: IsoDate | null; inputDate: IsoDate | null };
 type TemplateDates = Omit<TaskSchedule, 'isBeforePlanStart'>;
 
 /** Returns null while the date named by `rule.relativeTo` is unset. */

@@ -8,7 +8,7 @@ import { isBacklogSuggestion, isDeadlineNext, type DueStatus } from './dueStatus
 import type { Move } from './household';
 import type { Task } from './task';
 
-export type TaskDateRow = {
+type TaskDateRow = {
   label: string;
   explanation: string | null;
   date: IsoDate | null;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { QrCode } from '../../../src/components/pairing/QrCode';
 import { seedPartner } from '../../../dev/samples/pairing';
+import { QrCode } from '../../../src/components/pairing/QrCode';
 import { writeEntry } from '../../../src/services/checklist/entryRepository';
 import { saveLastCheck } from '../../../src/services/content/contentCheckRepository';
 import { builtInContent, readContent } from '../../../src/services/content/contentRepository';
