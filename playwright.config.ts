@@ -9,6 +9,7 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   outputDir: 'output/playwright',
   reporter: 'list',
+  fullyParallel: true,
   timeout: 240_000,
   expect: { timeout: 15_000 },
   use: {

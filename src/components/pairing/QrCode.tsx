@@ -1,12 +1,12 @@
 import { create as createQrCode } from 'qrcode';
-import { memo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 
 /** Draws the dark modules only. The parent supplies the white background and margin. */
-export const QrCode = memo(function QrCode({ value, size }: { value: string; size: number }): ReactNode {
+export function QrCode({ value, size }: { value: string; size: number }): ReactNode {
   const { colors } = useTheme();
-  const { modules } = createQrCode(value, { errorCorrectionLevel: 'H' });
+  const { modules } = useMemo(() => createQrCode(value, { errorCorrectionLevel: 'H' }), [value]);
   const squarePaths = Array.from(modules.data, (isDark, index) =>
     isDark ? `M${index % modules.size} ${Math.floor(index / modules.size)}h1v1h-1z` : '',
   );
@@ -15,4 +15,4 @@ export const QrCode = memo(function QrCode({ value, size }: { value: string; siz
       <Path d={squarePaths.join('')} fill={colors.onPaper} />
     </Svg>
   );
-});
+}
