@@ -12,6 +12,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -32,10 +33,15 @@ const TILES = [
 
 export const FeatureTiles = memo(function FeatureTiles(): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.grid}>
       {TILES.map(({ label, icon, route }) => (
-        <Touchable key={label} onPress={() => router.navigate(route)} style={styles.tile}>
+        <Touchable
+          key={label}
+          onPress={() => router.navigate(route)}
+          style={[styles.tile, isLargeText && styles.wideTile]}
+        >
           <View style={styles.iconBox}>
             <Icon icon={icon} color={icon === Siren ? 'danger' : 'primary'} size={24} />
           </View>
@@ -61,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  wideTile: { minWidth: '50%' },
   iconBox: {
     width: 54,
     height: 54,

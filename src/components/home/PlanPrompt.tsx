@@ -25,7 +25,7 @@ export function PlanPrompt(): ReactNode {
         <ListRow
           icon={CalendarPlus}
           title={`Add your ${countdown.event} date`}
-          subtitle="A best guess gives your tasks their due dates."
+          subtitle="Even a guess gives you due dates."
           onPress={openMoveForm}
         />
       </RowGroup>
@@ -37,7 +37,7 @@ export function PlanPrompt(): ReactNode {
         <ListRow
           icon={FastForward}
           title="Catch up in one go"
-          subtitle={`You may have done ${formatCount(catchUpCount, 'earlier task')} already.`}
+          subtitle={`${formatCount(catchUpCount, 'task')} may already be done.`}
           onPress={() => router.navigate('/forms/catch-up')}
         />
       </RowGroup>

@@ -13,7 +13,7 @@ export const PHASE_OPTIONS: RadioCardOption<Phase>[] = [
   {
     value: 'incoming',
     label: PHASE_LABELS.incoming,
-    description: 'Getting ready, on the way or just landed',
+    description: 'Getting ready, or just landed',
     icon: PlaneLanding,
   },
   {

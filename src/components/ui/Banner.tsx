@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -21,11 +22,12 @@ type BannerProps = {
 
 export function Banner({ icon, tone = 'warning', title, message, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon icon={icon} color={foreground} size={18} />
+      {!isLargeText && <Icon icon={icon} color={foreground} size={18} />}
       <View style={styles.text}>
         <AppText variant="secondary" color={foreground}>
           {title && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,6 +35,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -49,7 +51,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} color={foreground} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ type ChipProps = {
 
 export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'background' : 'text';
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipP
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {icon && <Icon icon={icon} color={color} size={16} />}
+      {icon && !isLargeText && <Icon icon={icon} color={color} size={16} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -43,7 +43,7 @@ export function ListRow({
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={isLargeText ? styles.fullWidthText : styles.text}>
           <AppText variant="bodyMedium">{title}</AppText>
           {subtitle ? (
             <AppText variant="secondary" color="textMuted">
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  fullWidthText: { width: '100%' },
   // No flexShrink: Yoga would then ignore flexBasis, and the row would never wrap.
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
 });
