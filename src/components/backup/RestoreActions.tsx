@@ -20,7 +20,7 @@ export function RestoreActions({ isPicking, onRestore, onPickFile }: RestoreActi
         isDisabled={isPicking}
         onPress={isPhoneEmpty ? onRestore : () => setIsConfirming(true)}
       />
-      <Button label="Choose another file" variant="text" isBusy={isPicking} onPress={onPickFile} />
+      <Button label="Change file" variant="text" isBusy={isPicking} onPress={onPickFile} />
       {isConfirming && (
         <DataLossDialog
           title="Replace what’s on this phone?"

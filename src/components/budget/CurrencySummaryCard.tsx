@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tones } from '../../theme/colors';
 import { spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { CATEGORY_LABELS } from '../../utils/budget/expense';
 import type { CurrencySummary } from '../../utils/budget/summarizeBudget';
@@ -37,6 +38,7 @@ function CapProgress({ summary: { currency, totalCents, capCents } }: SummaryPro
 
 function CategoryChart({ summary }: SummaryProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   if (summary.categoryTotals.length === 0) return null;
   return (
     <View style={styles.chart}>
@@ -45,7 +47,7 @@ function CategoryChart({ summary }: SummaryProps): ReactNode {
         const amountText = formatMoney(totalCents, summary.currency);
         return (
           <View key={category} style={styles.category}>
-            <IconTile icon={icon} tone={tone} size={32} />
+            {!isLargeText && <IconTile icon={icon} tone={tone} size={32} />}
             <View style={styles.categoryBody}>
               <View aria-hidden style={styles.row}>
                 <AppText variant="label">{CATEGORY_LABELS[category]}</AppText>

@@ -42,7 +42,7 @@ export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  labelRow: { alignItems: 'center', justifyContent: 'space-between' },
+  labelRow: { alignItems: 'center', justifyContent: 'space-between', rowGap: spacing.xs },
   amountLine: { flexDirection: 'row', alignItems: 'center' },
   amount: { flex: 1 },
   text: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../services/time/useClockValue';
 import { spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import type { Claim } from '../../utils/claims/buildClaim';
 import { listBarRows, selectCurrentRow } from '../../utils/claims/dayBars';
 import {
@@ -30,12 +31,14 @@ export function FeaturedClaimCard({
   staysAction: ButtonAction;
 }): ReactNode {
   const today = useToday();
+  const isLargeText = useIsLargeText();
+  const labelParts = [formatClaimTitle(claim), formatDateRange(claim)];
   return (
     <RowGroup>
       <Touchable onPress={() => router.navigate(getClaimRoute(claim))} style={styles.summary}>
         <ClaimHeadline
           claim={claim}
-          label={joinDetails([formatClaimTitle(claim), formatDateRange(claim)])}
+          label={isLargeText ? labelParts.join('\n') : joinDetails(labelParts)}
           trailing={<Icon icon={ChevronRight} color="control" />}
         />
         <DayChart rows={selectCurrentRow(listBarRows(claim.days), today)} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/form/Field';
@@ -18,7 +19,7 @@ type TileChoiceFieldProps<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
-/** A choice as a grid of three tiles per row, which keeps six options above the keyboard. */
+/** A choice as a grid. Three tiles per row keep six options above the keyboard; large text uses two. */
 export function TileChoiceField<Value extends string>({
   label,
   optionLabels,
@@ -27,6 +28,7 @@ export function TileChoiceField<Value extends string>({
   onChange,
 }: TileChoiceFieldProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -39,7 +41,7 @@ export function TileChoiceField<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.tile, isSelected && styles.selectedTile]}
+              style={[styles.tile, isLargeText && styles.halfWidthTile, isSelected && styles.selectedTile]}
             >
               <Icon icon={icon} color={isSelected ? 'background' : tones[tone].foreground} />
               <AppText variant="label" color={isSelected ? 'background' : 'text'}>
@@ -67,5 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  halfWidthTile: { flexBasis: '48%', paddingHorizontal: 0 },
   selectedTile: { borderColor: colors.text, backgroundColor: colors.text },
 }));

@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useClaimContext } from '../../services/claims/claimQueries';
 import { useDependencies } from '../../services/dependencies';
 import { hasMissingPhoto } from '../../services/receipts/photoStorage';
+import { spacing } from '../../theme/dimensions';
 import { describeEntry } from '../../utils/receipts/describeReceipt';
 import type { ReceiptEntry } from '../../utils/receipts/receiptEntries';
 import { BackupSuggestion } from '../backup/BackupSuggestion';
@@ -47,7 +49,7 @@ export function ReceiptLog(): ReactNode {
             />
           )}
           {allDays.length === 0 && (
-            <AppText color="textMuted" isCentered>
+            <AppText color="textMuted" isCentered style={styles.emptyMessage}>
               No receipts yet. Add the first when you pay.
             </AppText>
           )}
@@ -58,3 +60,5 @@ export function ReceiptLog(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ emptyMessage: { marginTop: spacing.xl } });
