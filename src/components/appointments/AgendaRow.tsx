@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../services/dependencies';
 import { tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import type { AgendaItem } from '../../utils/appointments/buildAgenda';
 import { describeAgendaItem } from '../../utils/appointments/describeAgendaItem';
@@ -45,6 +46,7 @@ type AgendaRowProps = { item: AgendaItem; today: IsoDate; holidays: readonly Hol
 
 export function AgendaRow({ item, today, holidays }: AgendaRowProps): ReactNode {
   const { clock } = useDependencies();
+  const isLargeText = useIsLargeText();
   const tone = getTone(item, today);
   const subtitle = describeAgendaItem(item, today, clock);
   const warnings = item.kind === 'appointment' ? listClosedDayWarnings(item.date, holidays) : [];
@@ -53,7 +55,7 @@ export function AgendaRow({ item, today, holidays }: AgendaRowProps): ReactNode 
     <Touchable
       aria-label={[item.title, formatLongDate(item.date, today), subtitle, ...badgeLabels].join(', ')}
       onPress={() => router.navigate(item.route)}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.largeTextRow]}
     >
       <DateTile date={item.date} tone={tone} />
       <View style={styles.body}>
@@ -66,18 +68,19 @@ export function AgendaRow({ item, today, holidays }: AgendaRowProps): ReactNode 
         {badgeLabels.length > 0 && (
           <BadgeRow>
             {badgeLabels.map((label) => (
-              <Badge key={label} label={label} tone="warning" icon={CalendarOff} />
+              <Badge key={label} label={label} tone="warning" icon={isLargeText ? undefined : CalendarOff} />
             ))}
           </BadgeRow>
         )}
       </View>
-      <Icon icon={ChevronRight} color="control" />
+      {!isLargeText && <Icon icon={ChevronRight} color="control" />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  largeTextRow: { alignItems: 'flex-start' },
   body: { flex: 1, gap: spacing.xs },
   dateTile: {
     minWidth: DATE_TILE_SIZE,

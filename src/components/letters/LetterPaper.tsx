@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { radii, shadows, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { UNFILLED_PLACEHOLDER_PATTERN } from '../../utils/letters/fillLetter';
 import type { Language, LetterDocument } from '../../utils/letters/letter';
@@ -40,13 +41,14 @@ function PaperText({ text, language, isStrong = false, style }: PaperTextProps):
 /** The letter as a sheet of paper, with a switch between the German text and its translation. */
 export function LetterPaper({ documents }: { documents: Record<Language, LetterDocument> }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [language, setLanguage] = useState<Language>('german');
   const document = documents[language];
   const { enclosures, receipt } = document;
   return (
     <>
       <SegmentedControl options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
-      <View style={styles.paper}>
+      <View style={[styles.paper, isLargeText && styles.largeTextPaper]}>
         <PaperText
           language={language}
           text={listSenderLines(document).join('\n')}
@@ -76,7 +78,7 @@ export function LetterPaper({ documents }: { documents: Record<Language, LetterD
           </View>
         )}
         {receipt !== null && (
-          <View style={styles.receipt}>
+          <View style={isLargeText ? styles.largeTextReceipt : styles.receipt}>
             <PaperText language={language} text={receipt} />
           </View>
         )}
@@ -93,6 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.paper,
     boxShadow: shadows.raised,
   },
+  // Reduced padding keeps long German words on one line.
+  largeTextPaper: { paddingHorizontal: spacing.sm },
   rightAligned: { textAlign: 'right' },
   placeholder: { backgroundColor: colors.paperHighlight },
   signatures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
@@ -105,4 +109,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.control,
   },
   receipt: { padding: spacing.sm, borderWidth: 1, borderColor: colors.control },
+  largeTextReceipt: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.control },
 }));

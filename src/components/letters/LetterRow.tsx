@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeNextStep } from '../../utils/letters/describeNextStep';
 import type { Letter } from '../../utils/letters/letter';
@@ -19,6 +20,7 @@ const STATUS_BADGES: Record<Letter['status'], { label: string; tone: Tone }> = {
 
 export function LetterRow({ summary, today }: { summary: LetterSummary; today: IsoDate }): ReactNode {
   const { letter, template, title, recipientName } = summary;
+  const isLargeText = useIsLargeText();
   const nextStep = describeNextStep(summary, today);
   const isActionNeeded = needsAction(summary);
   return (
@@ -39,7 +41,7 @@ export function LetterRow({ summary, today }: { summary: LetterSummary; today: I
         </>
       }
       value={
-        <View style={styles.status}>
+        <View style={isLargeText ? styles.largeTextStatus : styles.status}>
           <Badge {...STATUS_BADGES[letter.status]} />
         </View>
       }
@@ -49,5 +51,8 @@ export function LetterRow({ summary, today }: { summary: LetterSummary; today: I
   );
 }
 
-// As wide as the longest status, so that on a narrow screen every row moves its badge below the text.
-const styles = StyleSheet.create({ status: { minWidth: 84, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  // As wide as the longest status, so that on a narrow screen every row moves its badge below the text.
+  status: { minWidth: 84, alignItems: 'flex-end' },
+  largeTextStatus: { width: '100%', flexDirection: 'row' },
+});

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { formatClockTime } from '../../utils/calendar/wallClock';
 import { convertHourToClockTime } from '../../utils/reminders/dailyReminders';
 import { IconButton } from '../ui/IconButton';
@@ -19,6 +20,7 @@ export function DailyHourRow({
   hour: number;
   onChange: (hour: number) => void;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   const shiftHour = (stepHours: number): void => onChange((hour + stepHours + HOURS_PER_DAY) % HOURS_PER_DAY);
   return (
     <ListRow
@@ -26,7 +28,7 @@ export function DailyHourRow({
       title={`At ${formatClockTime(convertHourToClockTime(hour))}`}
       subtitle="Local time"
       value={
-        <View style={styles.stepper}>
+        <View style={[styles.stepper, isLargeText && styles.fullWidth]}>
           <IconButton icon={Minus} label="One hour earlier" onPress={() => shiftHour(-1)} />
           <IconButton icon={Plus} label="One hour later" onPress={() => shiftHour(1)} />
         </View>
@@ -35,4 +37,7 @@ export function DailyHourRow({
   );
 }
 
-const styles = StyleSheet.create({ stepper: { flexDirection: 'row', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', gap: spacing.sm },
+  fullWidth: { width: '100%' },
+});
