@@ -48,7 +48,12 @@ export function AppointmentDetailScreen({ appointmentId }: { appointmentId: stri
       header={
         <DetailHeader
           actions={
-            <IconButton icon={Trash} label="Delete appointment" onPress={() => deleteWithUndo(appointment)} />
+            <IconButton
+              icon={Trash}
+              variant="danger"
+              label="Delete appointment"
+              onPress={() => deleteWithUndo(appointment)}
+            />
           }
         />
       }

@@ -18,7 +18,7 @@ export function ProblemsBanner({ problems, onPress }: ProblemsBannerProps): Reac
       icon={CircleAlert}
       tone="danger"
       title="Not ready to send."
-      message={sentences.join(' ')}
+      message={sentences.join('\n')}
       action={{ label: 'Finish the form', onPress }}
     />
   );

@@ -25,7 +25,7 @@ export function SavedLetterScreen({ letterId }: { letterId: string }): ReactNode
       <EmptyState
         icons={[Mail, Archive, Scale]}
         title="This letter was retired"
-        message="A content update removed its wording, so this draft can’t be finished."
+        message="The app no longer offers it, so this draft can’t be finished."
         action={{ label: 'See current letters', onPress: () => router.dismissTo('/letters') }}
       />
     </Screen>

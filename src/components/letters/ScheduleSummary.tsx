@@ -13,7 +13,7 @@ export function ScheduleSummary({ schedule, delivery, today }: ScheduleSummaryPr
   const { mailByDate, arriveByDate, end, deviation, note } = schedule;
   const handDeliveryAdvice = describeHandDelivery(schedule, delivery, today);
   const steps = [
-    { date: mailByDate, label: mailByDate < today ? 'Mail-by passed' : 'Mail it by' },
+    { date: mailByDate, label: mailByDate < today ? 'Mail date passed' : 'Mail it by' },
     { date: arriveByDate, label: 'Must arrive by' },
     end,
   ];

@@ -73,7 +73,7 @@ export function TypeCodeStep({
           icon={CameraOff}
           title="Camera access is off."
           message="Typing the code works just as well."
-          action={{ label: 'Open settings', onPress: () => void linkOpener.openSystemSettings() }}
+          action={{ label: 'Open phone settings', onPress: () => void linkOpener.openSystemSettings() }}
         />
       )}
       {typingReason === 'cameraFailed' && (
