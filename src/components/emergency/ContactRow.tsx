@@ -1,12 +1,10 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, radii } from '../../theme/dimensions';
 import type { Contact } from '../../utils/content/emergencySchema';
 import { formatPhoneNumber } from '../../utils/emergency/formatPhoneNumber';
 import { AppText } from '../ui/AppText';
-import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { RowActionIcon } from './RowActionIcon';
 import { useDialer } from './useDialer';
 
 type ContactRowProps = { contact: Pick<Contact, 'label' | 'phone' | 'whenToCall' | 'dsn' | 'highlight'> };
@@ -27,19 +25,10 @@ export function ContactRow({ contact }: ContactRowProps): ReactNode {
             {`\n${contact.whenToCall}`}
           </>
         }
-        trailing={
-          <IconTile
-            icon={Phone}
-            tone={contact.highlight ? 'danger' : 'primary'}
-            size={MIN_TOUCH_SIZE}
-            style={styles.callIcon}
-          />
-        }
+        trailing={<RowActionIcon icon={Phone} tone={contact.highlight ? 'danger' : 'primary'} />}
         onPress={() => dialNumber(contact.phone)}
       />
       {fallbackDialog}
     </>
   );
 }
-
-const styles = StyleSheet.create({ callIcon: { borderRadius: radii.full } });

@@ -1,15 +1,14 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, radii } from '../../theme/dimensions';
+import { Platform } from 'react-native';
 import type { Place } from '../../utils/content/placeSchema';
 import { buildMapsUrl, getMapsTarget } from '../../utils/places/mapsLink';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { useOpenLink } from '../ui/useOpenLink';
+import { RowActionIcon } from './RowActionIcon';
 
 /** Lists the `places` that have an `emergencyRoomNote`. A tap opens the maps app. */
 export function EmergencyRooms({ places }: { places: readonly Place[] }): ReactNode {
@@ -32,7 +31,7 @@ export function EmergencyRooms({ places }: { places: readonly Place[] }): ReactN
                   {`\n${hospital.emergencyRoomNote}`}
                 </>
               }
-              trailing={<IconTile icon={Navigation} size={MIN_TOUCH_SIZE} style={styles.directionsIcon} />}
+              trailing={<RowActionIcon icon={Navigation} />}
               onPress={() => openLink(buildMapsUrl(getMapsTarget(hospital, places), Platform.OS))}
             />
           );
@@ -41,5 +40,3 @@ export function EmergencyRooms({ places }: { places: readonly Place[] }): ReactN
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ directionsIcon: { borderRadius: radii.full } });

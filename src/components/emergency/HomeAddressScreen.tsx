@@ -37,10 +37,7 @@ function HomeAddressForm(): ReactNode {
 
   return (
     <FormSheet form={form} title="Your address">
-      <AppText color="textMuted">
-        Where you live or stay in Germany. It’s kept on this phone, for emergency calls and as the sender of
-        your letters.
-      </AppText>
+      <AppText color="textMuted">Where you live or stay in Germany.</AppText>
       <TextField
         label="Street and house number"
         autoCapitalize="words"
@@ -61,6 +58,9 @@ function HomeAddressForm(): ReactNode {
         textContentType="addressCity"
         {...form.getControlProps('city')}
       />
+      <AppText variant="secondary" color="textMuted">
+        It’s kept on this phone, for emergency calls and as the sender of your letters.
+      </AppText>
       {savedAddress && <Button label="Remove address" variant="danger" onPress={removeAddress} />}
     </FormSheet>
   );

@@ -29,7 +29,7 @@ export function useDialer(): { dialNumber: (phone: string) => void; fallbackDial
     >
       <AppText
         selectable
-        variant={undialedPhone.length <= MAX_SHORT_CODE_LENGTH ? 'countdown' : 'figure'}
+        variant={undialedPhone.length <= MAX_SHORT_CODE_LENGTH ? 'countdown' : 'subtitle'}
         isCentered
         style={styles.number}
       >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { formatWeekday } from '../../utils/calendar/formatDate';
 import type { IsoDate } from '../../utils/calendar/isoDate';
@@ -20,27 +21,32 @@ type DateRowProps = {
   children: ReactNode;
 };
 
-/** A list row that starts with a tile of the weekday and the day of the month. */
+/** A list row that starts with a tile of the weekday and the day of the month. Large text stacks below it. */
 export function DateRow({ date, tone, title, onPress, children }: DateRowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
+  const dateTile = (
+    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+      {date ? (
+        <>
+          <AppText variant="tabLabel" color={foreground}>
+            {formatWeekday(date).slice(0, 3)}
+          </AppText>
+          <AppText variant="subtitle" color={foreground} style={styles.day}>
+            {Number(date.slice(-2))}
+          </AppText>
+        </>
+      ) : (
+        <Icon icon={CalendarRange} color={foreground} />
+      )}
+    </View>
+  );
   const content = (
     <>
-      <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-        {date ? (
-          <>
-            <AppText variant="tabLabel" color={foreground}>
-              {formatWeekday(date).slice(0, 3)}
-            </AppText>
-            <AppText variant="subtitle" color={foreground} style={styles.day}>
-              {Number(date.slice(-2))}
-            </AppText>
-          </>
-        ) : (
-          <Icon icon={CalendarRange} color={foreground} />
-        )}
-      </View>
+      {!isLargeText && dateTile}
       <View style={styles.text}>
+        {isLargeText && dateTile}
         <AppText variant="bodyMedium">{title}</AppText>
         {children}
       </View>

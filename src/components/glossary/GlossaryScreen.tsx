@@ -47,7 +47,9 @@ export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string })
       <CardList
         header={
           hasQuery ? undefined : (
-            <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+            <View style={styles.filter}>
+              <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+            </View>
           )
         }
         sections={sections}
@@ -71,4 +73,5 @@ export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string })
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  filter: { paddingBottom: spacing.sm },
 });

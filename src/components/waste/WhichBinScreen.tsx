@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { groupItems } from '../../utils/collections/groupItems';
@@ -35,11 +36,14 @@ export function WhichBinScreen({ initialQuery = '' }: { initialQuery?: string })
         onChange={setQuery}
       />
       {results.length === 0 ? (
-        <EmptySearchState
-          isPending={isPending}
-          message="Try what it’s made of, like plastic or glass. Your recycling center can tell you for sure."
-          action={{ label: 'Show all bins', onPress: () => setQuery('') }}
-        />
+        // The wrapper does not grow, which keeps the empty state above the keyboard.
+        <View>
+          <EmptySearchState
+            isPending={isPending}
+            message="Try what it’s made of, like plastic or glass. Your recycling center can tell you for sure."
+            action={{ label: 'Show all bins', onPress: () => setQuery('') }}
+          />
+        </View>
       ) : (
         <>
           {[...groupItems(results, (entry) => entry.bin)].map(([bin, binEntries]) => (
