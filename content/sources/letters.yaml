@@ -1,35 +1,35 @@
 - id: bgb
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Bürgerliches Gesetzbuch
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/BGB-BJNR001950896.md
   date: 2026-12-25
 - id: tkg
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Telekommunikationsgesetz 2021
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/TKG-BJNR185810021.md
   date: 2026-12-25
 - id: vvg
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Versicherungsvertragsgesetz
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/VVG-BJNR263110007.md
   date: 2026-12-25
 - id: pflvg
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Pflichtversicherungsgesetz
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/PflVG-BJNR102130965.md
   date: 2026-12-25
 - id: enwg
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Energiewirtschaftsgesetz
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/EnWG-BJNR197010005.md
   date: 2026-12-25
 - id: gvv
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: StromGVV and GasGVV
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/StromGVV-BJNR239110006.md
   date: 2026-12-25
 - id: vwgo
-  publisher: Federal law, mirrored by kmein/gesetze
+  publisher: German federal law (unofficial copy)
   title: Verwaltungsgerichtsordnung
   url: https://github.com/kmein/gesetze/blob/d8b65bf36dd3f69fd9db1f4b2094749e0428fee1/laws/VwGO-BJNR000170960.md
   date: 2026-12-25

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
 import { getMaxFontScale, typography } from '../../theme/typography';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -18,6 +19,7 @@ type SearchFieldProps = {
 
 export function SearchField({ label, placeholder, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   return (
     <View style={styles.box}>
@@ -31,7 +33,7 @@ export function SearchField({ label, placeholder, value, onChange, autoFocus }: 
         enterKeyHint="search"
         maxFontSizeMultiplier={getMaxFontScale(typography.body.fontSize)}
         onChangeText={onChange}
-        placeholder={placeholder}
+        placeholder={isLargeText ? 'Search' : placeholder}
         placeholderTextColor={colors.textMuted}
         style={styles.input}
         value={value}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import type { Option } from './options';
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -31,7 +33,11 @@ export function SegmentedControl<Value>({
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              <AppText
+                variant={isLargeText ? 'badge' : 'label'}
+                color={isSelected ? 'text' : 'textMuted'}
+                isCentered
+              >
                 {option.label}
               </AppText>
             </View>

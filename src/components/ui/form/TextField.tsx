@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { spacing } from '../../../theme/dimensions';
 import { getMaxFontScale, typography, type TextVariant } from '../../../theme/typography';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { useTheme } from '../../../theme/useTheme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
@@ -23,6 +24,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const fieldStyles = useFieldStyles();
   // lineHeight is omitted: it misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = typography[variant];
@@ -38,7 +40,7 @@ export function TextField({
           fieldStyles.box,
           styles.input,
           { color: colors.text, fontFamily, fontSize },
-          inputProps.multiline && styles.multilineInput,
+          inputProps.multiline && [styles.multilineInput, isLargeText && styles.tallInput],
           errorMessage !== undefined && fieldStyles.invalidBox,
           style,
         ]}
@@ -51,4 +53,5 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+  tallInput: { minHeight: 208 },
 });
