@@ -20,10 +20,16 @@ export function measureBase64Bytes(base64Text: string): number {
   return Math.floor(((paddingIndex === -1 ? base64Text.length : paddingIndex) * 3) / 4);
 }
 
-// v.base64() repeats a group, which costs one backtracking frame per four characters of a ciphertext.
+/** On a ciphertext, searching for an invalid character is several times faster than matching the valid ones. */
+function isPaddedBase64(text: string): boolean {
+  if (text === '' || text.length % 4 !== 0 || /[^A-Za-z0-9+/=]/.test(text)) return false;
+  const paddingIndex = text.indexOf('=');
+  return paddingIndex === -1 || ['=', '=='].includes(text.slice(paddingIndex));
+}
+
 const base64Schema = v.pipe(
   v.string('expected a base64 string'),
-  v.check((text) => text.length % 4 === 0 && /^[A-Za-z0-9+/]+={0,2}$/.test(text), 'expected padded base64'),
+  v.check(isPaddedBase64, 'expected padded base64'),
 );
 
 const SEQ_MESSAGE = `expected an integer from 1 to ${MAX_SEQ}`;
