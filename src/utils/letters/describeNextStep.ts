@@ -3,7 +3,7 @@ import type { IsoDate } from '../calendar/isoDate';
 import type { LetterSchedule } from './letterSchedule';
 import type { LetterSummary } from './summarizeLetter';
 
-function describeSchedule(schedule: LetterSchedule, today: IsoDate): string {
+function describeDeliveryStep(schedule: LetterSchedule, today: IsoDate): string {
   const { mailByDate, arriveByDate } = schedule;
   if (arriveByDate < today) return `Was due ${formatShortDate(arriveByDate, today)}`;
   if (arriveByDate === today) return 'Deliver today';
@@ -12,7 +12,7 @@ function describeSchedule(schedule: LetterSchedule, today: IsoDate): string {
 }
 
 export function describeNextStep({ letter, schedule, needsFollowUp }: LetterSummary, today: IsoDate): string {
-  if (letter.status === 'draft') return schedule ? describeSchedule(schedule, today) : 'Not sent yet';
+  if (letter.status === 'draft') return schedule ? describeDeliveryStep(schedule, today) : 'Not sent yet';
   if (needsFollowUp) return 'No confirmation: follow up';
   const { end } = letter.snapshot;
   if (letter.status === 'confirmed' && end) return `${end.label} ${formatShortDate(end.date, today)}`;

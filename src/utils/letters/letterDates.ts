@@ -13,8 +13,8 @@ const TYPED_DATE_FORMATS = [
   { pattern: /^(\d\d?)\. ?(\d\d?)\. ?(\d{4}|\d\d)$/, partOrder: 'dmy' },
   { pattern: /^(\d\d?)[/-](\d\d?)[/-](\d{4}|\d\d)$/, partOrder: 'mdy' },
   { pattern: /^(\d\d?)[/-](\d\d?)[/-](\d{4}|\d\d)$/, partOrder: 'dmy' },
-  { pattern: /^([a-zä]{3,})\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/, partOrder: 'mdy' },
-  { pattern: /^(\d\d?)\.? ?([a-zä]{3,})\.?,? ?(\d{4}|\d\d)$/, partOrder: 'dmy' },
+  { pattern: /^([a-zä]{3,})\.? (\d\d?)(?:st|nd|rd|th)?[, ]+(\d{4})$/, partOrder: 'mdy' },
+  { pattern: /^(\d\d?)(?:st|nd|rd|th|\.)?[ -]?([a-zä]{3,})\.?,?[ -]?(\d{4}|\d\d)$/, partOrder: 'dmy' },
 ];
 
 /** Spells out the month, because Americans and Germans read numeric dates in opposite order. */

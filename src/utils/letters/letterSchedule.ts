@@ -47,7 +47,13 @@ export type LetterSchedule = {
   note: string | null;
 };
 
-type NoticeRequest = { requestedDate: IsoDate; recipientRegion: string | undefined; isHandedOver: boolean };
+type NoticeRequest = {
+  requestedDate: IsoDate;
+  /** The date for which the letter asks to be released from a term that may run much longer. */
+  releaseDate: IsoDate | undefined;
+  recipientRegion: string | undefined;
+  isHandedOver: boolean;
+};
 type NoticePlan = { endDate: IsoDate; arriveByDate: IsoDate; deviation: LetterSchedule['deviation'] };
 
 /** The placeholders that a termination's `note` can print if it has an `alternativeRule`. */
@@ -116,6 +122,12 @@ function resolveRule({ rule }: Termination, values: LetterFields, today: IsoDate
   return { name: 'termEnd', termEndDate, renewal: rule.renewal, noticeMonths: isCapped ? 1 : contractMonths };
 }
 
+/** Returns undefined for a contract without a term. A notice for the term's end asks for release at departure. */
+function findReleaseDate({ rule, dateField }: Termination, values: LetterFields): IsoDate | undefined {
+  if (typeof rule === 'string') return undefined;
+  return dateField === rule.termEndField ? values.departureDate : values[dateField];
+}
+
 /** Returns null if `alternativeRule` gives the same dates as `plan`. */
 function fillNote(
   { note, alternativeRule }: Termination,
@@ -143,9 +155,9 @@ function scheduleTermination(
   const plan = planNotice(rule, request, calendar);
   const { endDate, arriveByDate, deviation } = plan;
   const lastMailDate = addCalendarDays(arriveByDate, -MAIL_DAY_COUNT);
+  const releaseMailDate = request.releaseDate && getLaterDate(request.releaseDate, calendar.today);
   return {
-    // A term can end long after the move, but the letter also asks for an end on `requestedDate`.
-    mailByDate: typeof rule === 'string' ? lastMailDate : getEarlierDate(lastMailDate, request.requestedDate),
+    mailByDate: releaseMailDate ? getEarlierDate(lastMailDate, releaseMailDate) : lastMailDate,
     arriveByDate,
     end: { date: endDate, label: termination.endLabel },
     isTooLateToMail: calendar.today > lastMailDate,
@@ -155,7 +167,10 @@ function scheduleTermination(
 }
 
 function scheduleDeadline(deadline: Deadline, baseDate: IsoDate, calendar: NoticeCalendar): LetterSchedule {
-  const date = addCalendarDays(addCalendarMonths(baseDate, deadline.offsetMonths), deadline.offsetDays);
+  const offsetDate = addCalendarDays(addCalendarMonths(baseDate, deadline.offsetMonths), deadline.offsetDays);
+  // A recipient who must act before `baseDate` can do so only on a business day.
+  const date =
+    offsetDate < baseDate ? findBusinessDayOnOrBefore(offsetDate, calendar.localHolidayDates) : offsetDate;
   const arriveByDate = findArriveByDate(date, calendar);
   const mailByDate = addCalendarDays(arriveByDate, -MAIL_DAY_COUNT);
   return {
@@ -182,6 +197,7 @@ export function calculateSchedule(
   const rule = resolveRule(notice, values, calendar.today);
   const request = {
     requestedDate: date,
+    releaseDate: findReleaseDate(notice, values),
     recipientRegion: values.recipientRegion,
     isHandedOver: template.delivery === 'inkOnPaper',
   };

@@ -48,11 +48,17 @@ export function getPreviousMonthEnd(date: IsoDate): IsoDate {
   return addCalendarDays(`${date.slice(0, 'yyyy-MM'.length)}-01`, -1);
 }
 
+/** A term that ends with its month does so every year: 28 February becomes the 29th in a leap year. */
+function addRenewalYears(termEndDate: IsoDate, yearCount: number): IsoDate {
+  const date = addCalendarMonths(termEndDate, 12 * yearCount);
+  return termEndDate === getMonthEnd(termEndDate) ? getMonthEnd(date) : date;
+}
+
 function findTermEndDate({ termEndDate, renewal }: TermEndRule, earliestDate: IsoDate): IsoDate {
   if (renewal === 'openEnded') return getLaterDate(termEndDate, earliestDate);
   let yearCount = 0;
-  while (addCalendarMonths(termEndDate, 12 * yearCount) < earliestDate) yearCount += 1;
-  return addCalendarMonths(termEndDate, 12 * yearCount);
+  while (addRenewalYears(termEndDate, yearCount) < earliestDate) yearCount += 1;
+  return addRenewalYears(termEndDate, yearCount);
 }
 
 /** Returns the first date on or after `requestedDate` on which `rule` lets a contract end. */

@@ -28,6 +28,10 @@ describe('lease', () => {
     ['2027-12-31', '2027-10-04'],
     ['2028-01-31', '2027-11-04'],
     ['2028-02-29', '2027-12-03'],
+    ['2028-03-31', '2028-01-05'],
+    ['2028-12-31', '2028-10-05'],
+    ['2029-06-30', '2029-04-05'],
+    ['2030-01-31', '2029-11-05'],
   ])('for an end on %s, must be delivered by %s', (moveOutDate, expectedDate) => {
     expect(scheduleLease('2026-12-01', { moveOutDate }).arriveByDate).toBe(expectedDate);
   });
@@ -173,6 +177,21 @@ describe('gym', () => {
 
     expect(scheduleLetter('gym', '2027-05-23', yearlyValues).end.date).toBe('2027-09-30');
   });
+
+  test.each(['2028-03-31', '2022-03-31'])(
+    'must be mailed by the departure date if it renews yearly from termEndDate=%s',
+    (termEndDate) => {
+      const yearlyValues = { ...values, membership: 'yearly', termEndDate };
+
+      expect(scheduleLetter('gym', '2027-05-23', yearlyValues).mailByDate).toBe('2027-07-02');
+    },
+  );
+});
+
+test('requires mailing a car insurance letter today if the car has already been handed over', () => {
+  const values = { termEndDate: '2027-12-31', eventDate: '2027-06-10', departureDate: '2027-07-02' };
+
+  expect(scheduleLetter('car-insurance', '2027-06-14', values).mailByDate).toBe('2027-06-14');
 });
 
 describe('broadcast fee objection', () => {
@@ -185,10 +204,22 @@ describe('broadcast fee objection', () => {
   test('reports a deadline that has passed', () => {
     expect(scheduleLetter('broadcast-fee', '2027-06-04', values).deviation.type).toBe('missedDeadline');
   });
+
+  test('is still in time on the Saturday before a deadline on a Sunday', () => {
+    const sundayValues = { ...values, receivedLetterDate: '2027-05-13' };
+
+    expect(scheduleLetter('broadcast-fee', '2027-06-12', sundayValues).deviation).toBeNull();
+  });
 });
 
 test('requires a debit revocation on the business day before it takes effect', () => {
   expect(scheduleLetter('direct-debit', '2027-04-20', { effectiveDate: '2027-05-18' }).arriveByDate).toBe(
     '2027-05-14',
   );
+});
+
+test('reports on Saturday that the deadline for a debit on Monday was Friday', () => {
+  const { deviation } = scheduleLetter('direct-debit', '2027-02-27', { effectiveDate: '2027-03-01' });
+
+  expect(deviation).toMatchObject({ type: 'missedDeadline', date: '2027-02-26' });
 });

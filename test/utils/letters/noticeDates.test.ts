@@ -109,6 +109,12 @@ describe('termEnd', () => {
     expect(calculateEarliestEndDate(rule, '2027-05-10', holidayDates)).toBe('2027-12-31');
   });
 
+  test('ends a policy year that runs through February on the leap day', () => {
+    const rule = { ...insuranceRule, termEndDate: '2027-02-28' };
+
+    expect(calculateEarliestEndDate(rule, '2027-11-30', holidayDates)).toBe('2028-02-29');
+  });
+
   test('throws for an endDate within the first term', () => {
     expect(() => calculateLatestReceiptDate(gymRule, '2027-09-29', holidayDates)).toThrow(
       'permits no end on or before endDate=2027-09-29',

@@ -25,6 +25,9 @@ test.each([
   'march 15th, 2024',
   '15. März 2024',
   '15 MAR 24',
+  '15-Mar-2024',
+  '15th March 2024',
+  'March 15,2024',
 ])('reads %s as the signing date', (input) => {
   expect(parseFieldValue({ type: 'numberOrDate' }, input)).toEqual({ value: '2024-03-15' });
 });
