@@ -5,7 +5,8 @@ import { formatList } from '../text/formatList';
 
 const ALERT_WINDOW_DAYS = 7;
 
-function formatRelativeDay(date: IsoDate, today: IsoDate): string {
+/** "Today", "Tomorrow", "Friday", "Next Friday". `date` is at most a week after `today`. */
+function formatUpcomingWeekday(date: IsoDate, today: IsoDate): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
@@ -34,7 +35,7 @@ export function describeHolidayAlert(
     .map(({ summary }) => summary);
   if (laterNames.size > 0) sentences.push(`Then ${formatList([...laterNames])}.`);
   return {
-    title: `${formatRelativeDay(firstDate, today)} is ${formatList([...firstNames])}.`,
+    title: `${formatUpcomingWeekday(firstDate, today)} is ${formatList([...firstNames])}.`,
     message: sentences.join(' '),
   };
 }
