@@ -1,5 +1,6 @@
 import type { DatedItem } from '../calendar/datedItem';
 import { convertToTimestampMs, convertToWallClock, type TimeZone } from '../calendar/wallClock';
+import { getKeyEvent, KEY_DAY_TITLES } from '../checklist/countdown';
 import type { Move } from '../checklist/household';
 import type { Checklist } from '../checklist/task';
 import type { ClaimDate } from '../claims/claimDates';
@@ -30,17 +31,16 @@ export type Agenda = {
 
 function listKeyDates({ phase, keyDate }: Move): DatedItem[] {
   if (phase === 'settled' || keyDate === null) return [];
-  const title = phase === 'incoming' ? 'Arrival day' : 'Departure day';
-  return [{ id: phase, date: keyDate, title, route: '/forms/move' }];
+  return [{ id: phase, date: keyDate, title: KEY_DAY_TITLES[getKeyEvent(phase)], route: '/forms/move' }];
 }
 
 function createDateItems(kind: DateKind, items: readonly DatedItem[]): AgendaItem[] {
   return items.map((item) => ({ ...item, kind }));
 }
 
-function createLetterItem({ arriveByDate, isTooLateToMail, ...item }: MailByDate): AgendaItem {
-  return isTooLateToMail
-    ? { ...item, kind: 'handDelivery', date: arriveByDate }
+function createLetterItem(item: MailByDate): AgendaItem {
+  return item.isTooLateToMail
+    ? { ...item, kind: 'handDelivery', date: item.arriveByDate }
     : { ...item, kind: 'letter' };
 }
 

@@ -12,7 +12,7 @@ const UPCOMING_LABELS = {
   deadline: 'Deadline',
   claim: 'Receipts',
   letter: 'Last day to mail',
-  handDelivery: 'Last day to hand-deliver',
+  handDelivery: 'Last day to deliver',
 };
 const OVERDUE_LABELS = {
   deadline: 'Deadline was',

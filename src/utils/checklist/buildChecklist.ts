@@ -27,6 +27,7 @@ const EMPTY_SCHEDULE: TaskSchedule = {
   dueDate: null,
   deadlineDate: null,
   notBeforeDate: null,
+  earliestDate: null,
   isBeforePlanStart: false,
 };
 

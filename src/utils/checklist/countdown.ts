@@ -9,6 +9,11 @@ export type Countdown =
   | { kind: 'noDate' | 'today'; event: KeyEvent }
   | { kind: 'before' | 'after'; event: KeyEvent; dayCount: number };
 
+export const KEY_DAY_TITLES: Record<KeyEvent, string> = {
+  arrival: 'Arrival day',
+  departure: 'Departure day',
+};
+
 export function getKeyEvent(phase: Move['phase']): KeyEvent {
   return phase === 'outbound' ? 'departure' : 'arrival';
 }
@@ -31,7 +36,7 @@ export function formatCountdown(countdown: Countdown): string | null {
     case 'before':
       return `${formatCount(countdown.dayCount, 'day')} to go`;
     case 'today':
-      return countdown.event === 'arrival' ? 'Arrival day' : 'Departure day';
+      return KEY_DAY_TITLES[countdown.event];
     case 'after':
       return `Day ${countdown.dayCount} since ${countdown.event}`;
     default:

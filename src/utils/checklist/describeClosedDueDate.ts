@@ -15,7 +15,7 @@ export function describeClosedDueDate(
   dueDate: IsoDate,
   today: IsoDate,
   holidays: readonly Holiday[],
-  notBeforeDate: IsoDate | null = null,
+  earliestDate: IsoDate | null = null,
 ): ClosedDayNotice | null {
   const holidayDates = collectHolidayDates(holidays);
   if (dueDate < today || isBusinessDay(dueDate, holidayDates)) return null;
@@ -29,7 +29,7 @@ export function describeClosedDueDate(
   const lastOpenDate = findBusinessDayOnOrBefore(dueDate, holidayDates);
   const lastOpenText = formatLongDate(lastOpenDate, today);
   const nextOpenText = formatLongDate(findBusinessDayOnOrAfter(dueDate, holidayDates), today);
-  if (notBeforeDate !== null && lastOpenDate < notBeforeDate) {
+  if (earliestDate !== null && lastOpenDate < earliestDate) {
     return { title, message: `${lastOpenText} would be too early. Offices reopen ${nextOpenText}.` };
   }
   if (lastOpenDate < today) {

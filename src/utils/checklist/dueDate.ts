@@ -25,12 +25,15 @@ function applyOffset(baseDate: IsoDate | null, offsetDays: number | undefined): 
 /** Returns the dates that `template` has on its own. A fallback date is a suggestion, never a deadline. */
 export function calculateTemplateDates(template: TaskTemplate, dates: TaskDates): TemplateDates {
   const { dueRule } = template;
-  if (!dueRule) return { dueDate: null, deadlineDate: null, notBeforeDate: null };
+  if (!dueRule) return { dueDate: null, deadlineDate: null, notBeforeDate: null, earliestDate: null };
+  const baseDate = dates[dueRule.relativeTo];
   const ruleDate = calculateDueDate(dueRule, dates);
   const leadDate = template.leadDays ? applyOffset(ruleDate, -template.leadDays) : ruleDate;
+  const notBeforeDate = applyOffset(baseDate, template.notBeforeOffsetDays);
   return {
     dueDate: leadDate ?? applyOffset(dates.keyDate, dueRule.fallbackOffsetDays),
     deadlineDate: template.isDeadline ? ruleDate : null,
-    notBeforeDate: applyOffset(dates[dueRule.relativeTo], template.notBeforeOffsetDays),
+    notBeforeDate,
+    earliestDate: notBeforeDate ?? (dueRule.offsetDays > 0 ? baseDate : null),
   };
 }

@@ -18,6 +18,8 @@ export type TaskSchedule = {
   /** The date that a rule sets. `dueDate` is earlier if a dependent task requires it, and never later. */
   deadlineDate: IsoDate | null;
   notBeforeDate: IsoDate | null;
+  /** The first day on which the task can be done: `notBeforeDate`, or the event that it follows, such as arrival. */
+  earliestDate: IsoDate | null;
   /** The task's date, before any rescheduling, had already passed when the plan was made. */
   isBeforePlanStart: boolean;
 };

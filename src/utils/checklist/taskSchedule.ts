@@ -24,16 +24,17 @@ function applyTemplateDates(tasks: readonly Task[], move: Move, inputDates: Reco
 
 /** Postpones a suggestion that would otherwise pull a dependency before its "not before" date. */
 function applyNotBeforeDates(tasks: readonly Task[]): void {
-  const earliestDates = new Map<string, IsoDate>();
+  const notBeforeDates = new Map<string, IsoDate>();
   for (const task of tasks) {
-    let earliestDate = task.notBeforeDate;
+    let notBeforeDate = task.notBeforeDate;
     for (const dependencyId of task.dependencyIds) {
-      const dependencyDate = earliestDates.get(dependencyId);
-      if (dependencyDate && (!earliestDate || dependencyDate > earliestDate)) earliestDate = dependencyDate;
+      const dependencyDate = notBeforeDates.get(dependencyId);
+      if (dependencyDate && (!notBeforeDate || dependencyDate > notBeforeDate))
+        notBeforeDate = dependencyDate;
     }
-    if (!earliestDate) continue;
-    earliestDates.set(task.id, earliestDate);
-    if (!task.deadlineDate && task.dueDate && task.dueDate < earliestDate) task.dueDate = earliestDate;
+    if (!notBeforeDate) continue;
+    notBeforeDates.set(task.id, notBeforeDate);
+    if (!task.deadlineDate && task.dueDate && task.dueDate < notBeforeDate) task.dueDate = notBeforeDate;
   }
 }
 

@@ -32,6 +32,11 @@ export function describeDeviation(
   }
 }
 
+/** Names the ways to deliver a letter on the same day, as the verb of a sentence. */
+export function describeSameDayDelivery(delivery: Delivery): string {
+  return delivery === 'textForm' ? 'email or hand-deliver' : 'hand-deliver';
+}
+
 /** Returns null while the mail is fast enough, and once no delivery can be in time. */
 export function describeHandDelivery(
   { isTooLateToMail, arriveByDate }: LetterSchedule,
@@ -40,9 +45,8 @@ export function describeHandDelivery(
 ): Advice | null {
   if (!isTooLateToMail || arriveByDate < today) return null;
   const dueText = arriveByDate === today ? 'today' : `by ${formatLongDate(arriveByDate, today)}`;
-  const actionText = delivery === 'textForm' ? 'email or hand-deliver' : 'hand-deliver';
   return {
-    title: `Too late for the mail: ${actionText} it ${dueText}.`,
+    title: `Too late for the mail: ${describeSameDayDelivery(delivery)} it ${dueText}.`,
     message: HAND_DELIVERY_TEXTS[delivery],
   };
 }

@@ -1,11 +1,13 @@
 import { MAX_SCHEDULED_REMINDER_COUNT, NEAR_TERM_DAYS } from '../../config/reminderLimits';
 import type { DateSources } from '../appointments/buildAgenda';
+import { collectHolidayDates } from '../calendar/closedDays';
 import { MILLISECONDS_PER_DAY } from '../calendar/isoDate';
 import { convertToWallClock, type TimeZone } from '../calendar/wallClock';
 import type { Holiday } from '../content/holidaySchema';
 import { listAppointmentCandidates } from './appointmentReminders';
+import { listClaimCandidates } from './claimReminders';
 import { listDailyCandidates } from './dailyReminders';
-import { listClaimCandidates, listDeadlineCandidates, type FirstSeenTimestamps } from './deadlineReminders';
+import { listDeadlineCandidates, type FirstSeenTimestamps } from './deadlineReminders';
 import { listLetterCandidates } from './letterReminders';
 import type { Reminder, ReminderCandidate } from './reminder';
 
@@ -22,11 +24,12 @@ type ScheduleInput = ReminderSources & { firstSeenTimestamps: FirstSeenTimestamp
 function listCandidates(input: ScheduleInput, startMs: number, phoneTimeZone: TimeZone): ReminderCandidate[] {
   const { checklist, holidays, firstSeenTimestamps, dailyHour } = input;
   const today = convertToWallClock(startMs, phoneTimeZone).date;
-  const context = { move: checklist.household, today, phoneTimeZone, holidays, firstSeenTimestamps };
+  const context = { move: checklist.household, today, phoneTimeZone };
   const candidates = listAppointmentCandidates(input.appointments, context);
   if (input.notifyDeadlines) {
+    const holidayDates = collectHolidayDates(holidays);
     candidates.push(
-      ...listDeadlineCandidates(checklist.tasks, context),
+      ...listDeadlineCandidates(checklist.tasks, { ...context, holidays, holidayDates, firstSeenTimestamps }),
       ...listClaimCandidates(input.claimDates, context),
       ...listLetterCandidates(input.mailByDates, context),
     );

@@ -1,11 +1,11 @@
 import { DEADLINE_LEAD_DAYS, LATE_ENTRY_DELAY_MS } from '../../config/reminderLimits';
 import { listDeadlines, type Deadline } from '../appointments/listDeadlines';
+import { findBusinessDayOnOrBefore } from '../calendar/closedDays';
 import { formatLongDate } from '../calendar/formatDate';
-import { addCalendarDays, countDaysBetween, type IsoDate } from '../calendar/isoDate';
+import { addCalendarDays, countDaysBetween, getEarlierDate, type IsoDate } from '../calendar/isoDate';
 import { convertToWallClock } from '../calendar/wallClock';
 import { describeClosedDueDate } from '../checklist/describeClosedDueDate';
 import type { Task } from '../checklist/task';
-import type { ClaimDate } from '../claims/claimDates';
 import type { Holiday } from '../content/holidaySchema';
 import { formatCount } from '../text/formatCount';
 import { createDateTrigger, type TimeZoneContext } from './predictTimeZone';
@@ -16,6 +16,7 @@ export type FirstSeenTimestamps = Record<string, number>;
 
 type DeadlineContext = TimeZoneContext & {
   holidays: readonly Holiday[];
+  holidayDates: ReadonlySet<IsoDate>;
   firstSeenTimestamps: FirstSeenTimestamps;
 };
 
@@ -29,14 +30,29 @@ export function updateFirstSeenTimestamps(
   return Object.fromEntries(deadlines.map(({ id }) => [id, timestamps[id] ?? nowMs]));
 }
 
-function describeDeadline(date: IsoDate, reminderDate: IsoDate, holidays: readonly Holiday[]): string {
+function formatDeadlineBody(
+  { date, earliestDate }: Deadline,
+  reminderDate: IsoDate,
+  holidays: readonly Holiday[],
+): string {
   const remainingDayCount = countDaysBetween(reminderDate, date);
   if (remainingDayCount === 0) return 'The deadline is today.';
   const dateText = formatLongDate(date, reminderDate);
   if (remainingDayCount < 0) return `The deadline was ${dateText}. Take care of it as soon as you can.`;
   const deadlineText = `${formatCount(remainingDayCount, 'day')} left: the deadline is ${dateText}.`;
-  const notice = describeClosedDueDate(date, reminderDate, holidays);
+  const notice = describeClosedDueDate(date, reminderDate, holidays, earliestDate);
   return notice ? `${deadlineText} ${notice.title} ${notice.message}` : deadlineText;
+}
+
+/** An advance reminder comes no later than the last day on which offices are open. */
+function calculateReminderDate(
+  deadlineDate: IsoDate,
+  leadDays: number,
+  holidayDates: ReadonlySet<IsoDate>,
+): IsoDate {
+  if (leadDays === 0) return deadlineDate;
+  const lastOpenDate = findBusinessDayOnOrBefore(deadlineDate, holidayDates);
+  return getEarlierDate(addCalendarDays(deadlineDate, -leadDays), lastOpenDate);
 }
 
 function listCandidatesForDeadline(deadline: Deadline, context: DeadlineContext): ReminderCandidate[] {
@@ -48,12 +64,12 @@ function listCandidatesForDeadline(deadline: Deadline, context: DeadlineContext)
     isFromUserInput: deadline.isFromInputDate,
     formatText: () => ({
       title: deadline.title,
-      body: describeDeadline(deadline.date, reminderDate, context.holidays),
+      body: formatDeadlineBody(deadline, reminderDate, context.holidays),
     }),
   });
 
   const candidates = DEADLINE_LEAD_DAYS.map((leadDays) => {
-    const reminderDate = addCalendarDays(deadline.date, -leadDays);
+    const reminderDate = calculateReminderDate(deadline.date, leadDays, context.holidayDates);
     return createCandidate(reminderDate, createDateTrigger(reminderDate, context));
   });
 
@@ -74,18 +90,4 @@ export function listDeadlineCandidates(
   return listDeadlines(tasks)
     .filter((deadline) => deadline.isOpen)
     .flatMap((deadline) => listCandidatesForDeadline(deadline, context));
-}
-
-export function listClaimCandidates(
-  claimDates: readonly ClaimDate[],
-  context: TimeZoneContext,
-): ReminderCandidate[] {
-  return claimDates.map(({ id, title, route, reminderDate, reminderBody }) => ({
-    kind: 'deadline',
-    sourceId: id,
-    route,
-    trigger: createDateTrigger(reminderDate, context),
-    isFromUserInput: false,
-    formatText: () => ({ title, body: reminderBody }),
-  }));
 }

@@ -2,17 +2,10 @@ import { LETTER_LEAD_DAYS } from '../../config/reminderLimits';
 import type { DatedItem } from '../calendar/datedItem';
 import { formatLongDate } from '../calendar/formatDate';
 import { addCalendarDays } from '../calendar/isoDate';
+import { describeSameDayDelivery } from '../letters/describeSchedule';
 import type { MailByDate } from '../letters/listMailByDates';
 import { createDateTrigger, type TimeZoneContext } from './predictTimeZone';
 import type { ReminderCandidate } from './reminder';
-
-function formatMailBody(dueText: string): string {
-  return `Mail it ${dueText} so it arrives in time.`;
-}
-
-function formatHandDeliveryBody(dueText: string): string {
-  return `Not sent yet? It’s too late for the mail: hand-deliver it ${dueText}.`;
-}
 
 function listCandidatesForDate(
   { id, date, title, route }: DatedItem,
@@ -34,8 +27,13 @@ export function listLetterCandidates(
   mailByDates: readonly MailByDate[],
   context: TimeZoneContext,
 ): ReminderCandidate[] {
-  return mailByDates.flatMap((item) => [
-    ...listCandidatesForDate(item, formatMailBody, context),
-    ...listCandidatesForDate({ ...item, date: item.arriveByDate }, formatHandDeliveryBody, context),
-  ]);
+  return mailByDates.flatMap((item) => {
+    const formatMailBody = (dueText: string): string => `Mail it ${dueText} so it arrives in time.`;
+    const formatSameDayBody = (dueText: string): string =>
+      `Not sent yet? It’s too late for the mail: ${describeSameDayDelivery(item.delivery)} it ${dueText}.`;
+    return [
+      ...listCandidatesForDate(item, formatMailBody, context),
+      ...listCandidatesForDate({ ...item, date: item.arriveByDate }, formatSameDayBody, context),
+    ];
+  });
 }

@@ -17,6 +17,7 @@ test('lists the mail-by date of a draft', () => {
       date: '2027-05-24',
       arriveByDate: '2027-06-03',
       isTooLateToMail: false,
+      delivery: 'inkOnPaper',
       title: 'Letter: End your lease',
       route: '/letters/draft-1',
     },

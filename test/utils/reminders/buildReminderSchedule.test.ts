@@ -1,3 +1,4 @@
+import content from '../../../src/config/contentBundle.json';
 import { buildReminderSchedule } from '../../../src/utils/reminders/buildReminderSchedule';
 import { createTemplate } from '../../support/checklistFixtures';
 import {
@@ -22,6 +23,7 @@ const MAIL_BY_DATE = {
   id: 'letter',
   date: '2027-02-24',
   arriveByDate: '2027-03-05',
+  delivery: 'inkOnPaper',
   title: 'Lease notice',
   route: '/letters/1',
 };
@@ -127,6 +129,22 @@ describe('deadline reminders', () => {
     );
   });
 
+  test('fire on the last open day if offices are already closed 3 days before the deadline', () => {
+    const easterMondayChecklist = createChecklist([ALLOWANCE_TEMPLATE], { moveInDate: '2026-12-29' });
+
+    const schedule = buildSchedule({ checklist: easterMondayChecklist, holidays: content.holidays });
+
+    expect(schedule[1].localTime.date).toBe('2027-03-25');
+  });
+
+  test('do not advise an open day before the arrival that the deadline counts from', () => {
+    const templates = [createTemplate('briefing', { keyOffset: 1, isDeadline: true })];
+
+    const [reminder] = buildSchedule({ checklist: createChecklist(templates), holidays: content.holidays });
+
+    expect(reminder.body).toContain('Fri, February 12 would be too early. Offices reopen Tue, February 16.');
+  });
+
   test('count from the deadline when a dependent task moves the due date earlier', () => {
     const templates = [
       createTemplate('permit', { keyOffset: 30, isDeadline: true }),
@@ -174,6 +192,12 @@ describe('deadline reminders', () => {
     const schedule = buildSchedule({ mailByDates: [MAIL_BY_DATE] });
 
     expect(schedule.at(-1).body).toBe('Not sent yet? It’s too late for the mail: hand-deliver it today.');
+  });
+
+  test('also advise email for a letter that needs no signature', () => {
+    const schedule = buildSchedule({ mailByDates: [{ ...MAIL_BY_DATE, delivery: 'textForm' }] });
+
+    expect(schedule.at(-1).body).toContain('email or hand-deliver it today');
   });
 
   test('are absent for tasks, claims and letters when notifyDeadlines is false', () => {
