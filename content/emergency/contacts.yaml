@@ -185,7 +185,7 @@
   phone: '+498920204000'
   group: german
   whenToCall: Your car broke down. Included for members of this auto club.
-  keywords: [tow truck, breakdown, flat tire]
+  keywords: [tow truck, breakdown, flat tire, car won’t start, dead battery]
   sourceIds: [lists]
 
 - id: police-switchboard
@@ -242,7 +242,7 @@
   phone: '+18772727337'
   group: support
   whenToCall: Your command needs a family emergency back home verified. Always open.
-  keywords: [emergency leave, death]
+  keywords: [emergency leave, death, died, dying, passed away, funeral]
   sourceIds: [arc1, arc2]
 
 - id: us-consulate

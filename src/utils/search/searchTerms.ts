@@ -7,6 +7,7 @@ const WORD_PATTERN = /\d+|[a-z\u00f8-\u1fff\u3040-\ud7ff]+/g;
 const INFLECTION_SUFFIX_PATTERN = /(ies|ing|ed|es|e|s|y)$/;
 const INFLECTION_SUFFIXES = ['', 'e', 's', 'es', 'ed', 'ing', 'y', 'ies'];
 const MIN_STEM_LENGTH = 4;
+const MIN_COMPOUND_PART_LENGTH = 2;
 
 /** Returns lowercase words in Unicode NFD, without apostrophes: "Joe’s Straße" gives "joes" and "strasse". */
 export function splitWords(text: string): string[] {
@@ -38,6 +39,15 @@ export function listInflections(term: string): string[] {
   const stem = term.replace(INFLECTION_SUFFIX_PATTERN, '');
   if (stem.length >= MIN_STEM_LENGTH) return INFLECTION_SUFFIXES.map((suffix) => stem + suffix);
   return listSingularAndPlural(term);
+}
+
+/** Returns the two `knownTerms` that form `word`, or an empty array: "waitlist" gives "wait" and "list". */
+export function splitCompound(word: string, knownTerms: ReadonlySet<string>): string[] {
+  for (let index = MIN_COMPOUND_PART_LENGTH; index <= word.length - MIN_COMPOUND_PART_LENGTH; index += 1) {
+    const parts = [word.slice(0, index), word.slice(index)];
+    if (parts.every((part) => knownTerms.has(part))) return parts;
+  }
+  return [];
 }
 
 /** True if at most one inserted, deleted or replaced letter, or one swap of adjacent letters, separates them. */

@@ -4,6 +4,7 @@ import {
   listInflections,
   listSingularAndPlural,
   listSpellings,
+  splitCompound,
   splitWords,
 } from './searchTerms';
 import { STOP_WORDS } from './stopWords';
@@ -58,23 +59,39 @@ function scoreLookups<Item>({ miniSearch }: TextIndex<Item>, lookups: TermLookup
   return scores;
 }
 
-function scoreWord<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+function scoreWordForms<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
   const spellings = listSpellings(word);
   const inflections = spellings.flatMap(listInflections);
   const synonyms = [...spellings, ...inflections].flatMap((term) => index.synonymsByTerm.get(term) ?? []);
   const isIndexed = (term: string): boolean => index.indexedTerms.has(term);
   const prefixOptions = word.length <= 2 ? { prefix: true, fields: ['title', 'keywords'] } : { prefix: true };
-  const scores = scoreLookups(index, [
+  return scoreLookups(index, [
     { terms: spellings, weight: 1, options: prefixOptions },
     { terms: inflections.filter(isIndexed), weight: INFLECTION_WEIGHT },
     { terms: synonyms.filter(isIndexed), weight: SYNONYM_WEIGHT },
   ]);
-  // A number that differs by one digit is another form, building or phone number, not a typo.
-  if (scores.size > 0 || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) return scores;
-  const corrections = spellings
+}
+
+function scoreCorrections<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+  const corrections = listSpellings(word)
     .flatMap(listSingularAndPlural)
     .flatMap((spelling) => [...index.indexedTerms].filter((term) => isWithinOneEdit(spelling, term)));
   return scoreLookups(index, [{ terms: corrections, weight: TYPO_WEIGHT }]);
+}
+
+/** Scores the items that contain both parts of a `word` typed without its space, such as "carseat". */
+function scoreCompoundParts<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+  const queries = splitCompound(word, index.indexedTerms);
+  const results = index.miniSearch.search({ queries, combineWith: 'AND' }, SCORING_OPTIONS);
+  return new Map(results.map(({ id, score }) => [Number(id), score]));
+}
+
+function scoreWord<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+  const scores = scoreWordForms(index, word);
+  // A number that differs by one digit is another form, building or phone number, not a typo.
+  if (scores.size > 0 || word.length < MIN_TYPO_WORD_LENGTH || /\d/.test(word)) return scores;
+  const correctedScores = scoreCorrections(index, word);
+  return correctedScores.size > 0 ? correctedScores : scoreCompoundParts(index, word);
 }
 
 function rankMatches<Item>(index: TextIndex<Item>, words: string[]): Match[] {

@@ -43,6 +43,18 @@ test.each(['trash', 'Müll', 'recycling'])('"%s" finds the recycling guide in th
   expect(searchContent(query, 'settled', 'civilian').slice(0, 3)).toContain('guide:recycling');
 });
 
+test.each([
+  ['things to do with kids this weekend', 'sights'],
+  ['date night ideas', 'dining'],
+  ['closest grocery store', 'groceries'],
+])('"%s" finds a place of the category %s first', (query, expectedCategory) => {
+  const index = buildSearchIndex(listHouseholdSearchItems('settled', 'activeDuty'));
+
+  const [firstItem] = searchTextIndex(index, query, 'bestMatches');
+
+  expect(firstItem.record.category).toBe(expectedCategory);
+});
+
 test('omits a guide for another status', () => {
   expect(searchContent('TLA', 'incoming', 'contractor')).not.toContain('guide:tla');
 });

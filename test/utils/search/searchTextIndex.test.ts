@@ -78,6 +78,10 @@ describe('word forms', () => {
     expect(searchTitles([title, 'Bakery'], query)).toEqual([title]);
   });
 
+  test('finds the items with both words of a compound typed without its space', () => {
+    expect(searchTitles(['Car seat', 'Car wash', 'Window seat'], 'carseat')).toEqual(['Car seat']);
+  });
+
   test('does not treat "car" as a form of "care"', () => {
     expect(searchTitles(['Car', 'Child care'], 'care')).toEqual(['Child care']);
   });
