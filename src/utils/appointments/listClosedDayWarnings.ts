@@ -1,5 +1,7 @@
 import { getWeekdayIndex, SUNDAY_INDEX, type IsoDate } from '../calendar/isoDate';
 import type { Holiday } from '../content/holidaySchema';
+import { formatHolidayTitle, HOLIDAY_LABELS } from '../holidays/formatHolidayTitle';
+import { joinDetails } from '../text/joinDetails';
 
 type ClosedDayWarning = { badgeLabel: string; title: string; message: string };
 
@@ -9,14 +11,17 @@ const SUNDAY_WARNING: ClosedDayWarning = {
   message: 'German shops and most offices are closed.',
 };
 
-const HOLIDAY_TEXTS = {
-  DE: { kind: 'German holiday', message: 'German shops and offices are closed.' },
-  US: { kind: 'US federal holiday', message: 'Most offices on base are closed.' },
+const HOLIDAY_MESSAGES = {
+  DE: 'German shops and offices are closed.',
+  US: 'Most offices on base are closed.',
 };
 
-function describeHoliday({ name, country }: Holiday): ClosedDayWarning {
-  const { kind, message } = HOLIDAY_TEXTS[country];
-  return { badgeLabel: `${name} · ${kind}`, title: `That’s ${name}, a ${kind}.`, message };
+function describeHoliday(holiday: Holiday): ClosedDayWarning {
+  return {
+    badgeLabel: joinDetails([holiday.name, HOLIDAY_LABELS[holiday.country]]),
+    title: formatHolidayTitle(holiday),
+    message: HOLIDAY_MESSAGES[holiday.country],
+  };
 }
 
 export function listClosedDayWarnings(date: IsoDate, holidays: readonly Holiday[]): ClosedDayWarning[] {

@@ -7,6 +7,7 @@ import {
 import { formatLongDate, formatWeekday } from '../calendar/formatDate';
 import type { IsoDate } from '../calendar/isoDate';
 import type { Holiday } from '../content/holidaySchema';
+import { formatHolidayTitle } from '../holidays/formatHolidayTitle';
 
 type ClosedDayNotice = { title: string; message: string };
 
@@ -21,10 +22,7 @@ export function describeClosedDueDate(
   if (dueDate < today || isBusinessDay(dueDate, holidayDates)) return null;
 
   const holiday = holidays.find(({ date }) => date === dueDate);
-  const countryName = holiday?.country === 'DE' ? 'German' : 'US';
-  const title = holiday
-    ? `That’s ${holiday.name}, a ${countryName} holiday.`
-    : `That’s a ${formatWeekday(dueDate)}.`;
+  const title = holiday ? formatHolidayTitle(holiday) : `That’s a ${formatWeekday(dueDate)}.`;
 
   const lastOpenDate = findBusinessDayOnOrBefore(dueDate, holidayDates);
   const lastOpenText = formatLongDate(lastOpenDate, today);

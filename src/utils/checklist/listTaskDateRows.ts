@@ -30,8 +30,8 @@ function describeRemainingDays(date: IsoDate, today: IsoDate, urgency: DueStatus
 }
 
 function getEventName(task: Task, { move, inputField }: TaskDateContext): string {
-  const countsFromInput = task.template?.dueRule?.relativeTo === 'inputDate';
-  return countsFromInput && inputField ? inputField.eventName : getKeyEvent(move.phase);
+  const isFromInputDate = task.template?.dueRule?.relativeTo === 'inputDate';
+  return isFromInputDate && inputField ? inputField.eventName : getKeyEvent(move.phase);
 }
 
 function explainSuggestedDate(task: Task, context: TaskDateContext): string | null {

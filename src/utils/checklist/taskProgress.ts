@@ -16,7 +16,7 @@ function parseStateValue(entryIndex: EntryIndex, task: TaskReference, deviceId: 
   return parseEntryValue(entryIndex.get(getTaskStateKey(task, deviceId)), stateValueSchema) ?? OPEN_STATE;
 }
 
-function identifyCloser({ state, doneBy }: StateValue, deviceIds: DeviceIds): TaskProgress['closedBy'] {
+function resolveClosedBy({ state, doneBy }: StateValue, deviceIds: DeviceIds): TaskProgress['closedBy'] {
   if (state === 'open' || doneBy === null) return null;
   if (doneBy === deviceIds.deviceId) return 'self';
   return doneBy === deviceIds.partnerDeviceId ? 'partner' : null;
@@ -33,7 +33,7 @@ export function parseTaskProgress(
   return {
     state: stateValue.state,
     partnerState: hasPartnerState ? parseStateValue(entryIndex, task, partnerDeviceId).state : null,
-    closedBy: identifyCloser(stateValue, deviceIds),
+    closedBy: resolveClosedBy(stateValue, deviceIds),
   };
 }
 

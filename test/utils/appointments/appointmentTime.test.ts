@@ -7,13 +7,16 @@ import {
 import { BERLIN, CHICAGO, createAppointment } from '../../support/dateFixtures';
 
 test.each([
-  { timeZone: 'germany', phone: BERLIN, expected: '9:00 AM' },
-  { timeZone: 'local', phone: BERLIN, expected: '9:00 AM' },
-  { timeZone: 'germany', phone: CHICAGO, expected: '9:00 AM German time' },
-  { timeZone: 'local', phone: CHICAGO, expected: '9:00 AM local time' },
-])('formats $timeZone time in $phone.timeZoneName as $expected', ({ timeZone, phone, expected }) => {
-  expect(formatAppointmentTime(createAppointment({ timeZone }), phone)).toBe(expected);
-});
+  { timeZone: 'germany', phoneTimeZone: BERLIN, expected: '9:00 AM' },
+  { timeZone: 'local', phoneTimeZone: BERLIN, expected: '9:00 AM' },
+  { timeZone: 'germany', phoneTimeZone: CHICAGO, expected: '9:00 AM German time' },
+  { timeZone: 'local', phoneTimeZone: CHICAGO, expected: '9:00 AM local time' },
+])(
+  'formats $timeZone time in $phoneTimeZone.timeZoneName as $expected',
+  ({ timeZone, phoneTimeZone, expected }) => {
+    expect(formatAppointmentTime(createAppointment({ timeZone }), phoneTimeZone)).toBe(expected);
+  },
+);
 
 test.each([
   [{ date: '2027-03-12' }, 'That’s 2:00 AM where you are now.'],
@@ -25,16 +28,16 @@ test.each([
 });
 
 test.each([
-  { phase: 'incoming', date: '2027-02-13', phone: CHICAGO, expected: 'local' },
-  { phase: 'incoming', date: '2027-02-14', phone: CHICAGO, expected: 'germany' },
-  { phase: 'incoming', date: '2027-02-13', phone: BERLIN, expected: 'germany' },
-  { phase: 'settled', date: '2027-02-13', phone: CHICAGO, expected: 'germany' },
-  { phase: 'outbound', date: '2027-02-14', phone: BERLIN, expected: 'germany' },
-  { phase: 'outbound', date: '2027-02-15', phone: BERLIN, expected: 'local' },
+  { phase: 'incoming', date: '2027-02-13', phoneTimeZone: CHICAGO, expected: 'local' },
+  { phase: 'incoming', date: '2027-02-14', phoneTimeZone: CHICAGO, expected: 'germany' },
+  { phase: 'incoming', date: '2027-02-13', phoneTimeZone: BERLIN, expected: 'germany' },
+  { phase: 'settled', date: '2027-02-13', phoneTimeZone: CHICAGO, expected: 'germany' },
+  { phase: 'outbound', date: '2027-02-14', phoneTimeZone: BERLIN, expected: 'germany' },
+  { phase: 'outbound', date: '2027-02-15', phoneTimeZone: BERLIN, expected: 'local' },
 ])(
-  'suggests $expected for $date when $phase on 14 February, in $phone.timeZoneName',
-  ({ phase, date, phone, expected }) => {
-    expect(suggestTimeZone(date, { phase, keyDate: '2027-02-14' }, phone)).toBe(expected);
+  'suggests $expected for $date when $phase on 14 February, in $phoneTimeZone.timeZoneName',
+  ({ phase, date, phoneTimeZone, expected }) => {
+    expect(suggestTimeZone(date, { phase, keyDate: '2027-02-14' }, phoneTimeZone)).toBe(expected);
   },
 );
 

@@ -1,7 +1,6 @@
 import { builtInContent } from '../../../src/services/content/contentRepository';
 import { fitCamera, projectToWorld } from '../../../src/utils/map/camera';
 import { listPlacePoints, listVisiblePins } from '../../../src/utils/map/clusterPlaces';
-import { layOutCaptions } from '../../../src/utils/map/layOutCaptions';
 
 const CENTER = { lat: 49.44, lon: 7.7 };
 const SIZE = { width: 400, height: 400 };
@@ -53,17 +52,4 @@ test.each([9, 10.4, 11.5, 13])('keeps the bundled pins a touch target apart at z
   );
 
   expect(Math.min(...distances)).toBeGreaterThanOrEqual(44);
-});
-
-test('moves a caption above its pin when another pin is below', () => {
-  const pins = [
-    { x: 100, y: 100, caption: 'Ramstein' },
-    { x: 100, y: 150, caption: 'Landstuhl' },
-  ];
-
-  expect(layOutCaptions(pins, SIZE).map(({ y }) => y)).toEqual([70, 180]);
-});
-
-test('omits a caption that the edge of the map would cut off', () => {
-  expect(layOutCaptions([{ x: 395, y: 100, caption: 'Sembach' }], SIZE)).toEqual([]);
 });

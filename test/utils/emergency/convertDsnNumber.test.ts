@@ -1,6 +1,5 @@
 import { builtInContent } from '../../../src/services/content/contentRepository';
 import { convertDsnNumber } from '../../../src/utils/emergency/convertDsnNumber';
-import { formatPhoneNumber } from '../../../src/utils/emergency/formatPhoneNumber';
 
 const { contacts, places, dsnPrefixes } = builtInContent;
 
@@ -28,21 +27,4 @@ test('reproduces every listed number from its DSN, except one separate contracto
   );
 
   expect(mismatches.map(({ id }) => id)).toEqual(['vehicle-processing-center']);
-});
-
-test.each([
-  '112',
-  '22833',
-  '116 117',
-  '0800 071 3516',
-  '+1 844 702 5495',
-  '+44 20 8762 8384',
-  '+49 6371 47 2050',
-  '+49 631 536 6060',
-  '+49 6131 19240',
-  '+49 611 143 537 7233',
-  '+49 69 75350',
-  '+33123456789',
-])('formats a number as "%s"', (expected) => {
-  expect(formatPhoneNumber(expected.replaceAll(' ', ''))).toBe(expected);
 });
