@@ -1,9 +1,15 @@
 import { usePreferenceQuery } from '../../services/preferences/preferenceQueries';
+import { useProfileQuery } from '../../services/profile/profileQueries';
 import { useNotificationPermissionQuery } from '../../services/reminders/permissionQueries';
 import { notifyDeadlinesPreference } from '../../services/reminders/reminderPreferences';
 
-/** The preference defaults to true, but is presented as off until the user has answered the system prompt. */
+/**
+ * "Not now" in onboarding turns off the daily reminder and leaves the system prompt unanswered. The preference
+ * stays true, so that a later grant starts the deadline reminders, but is presented as off until then.
+ */
 export function useAreDeadlineRemindersOn(): boolean {
   const permission = useNotificationPermissionQuery();
-  return usePreferenceQuery(notifyDeadlinesPreference) && permission !== 'requestable';
+  const isDailyReminderOn = useProfileQuery()?.notifyDaily ?? false;
+  const isPostponed = permission === 'requestable' && !isDailyReminderOn;
+  return usePreferenceQuery(notifyDeadlinesPreference) && !isPostponed;
 }

@@ -247,6 +247,12 @@ describe('onboarding', () => {
     expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
   });
 
+  test('names deadlines in the banner after a refusal that leaves the permission requestable', async () => {
+    await finishOnboarding('Turn on reminders', { promptResult: 'requestable' });
+
+    expect(screen.getByText(/You’ll miss reminders for deadlines and daily tasks/)).toBeOnTheScreen();
+  });
+
   test.each(['requestable', 'granted'])(
     'schedules nothing after "Not now" with the permission %s',
     async (permission) => {
@@ -262,6 +268,25 @@ describe('onboarding', () => {
 
     expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
   });
+});
+
+describe('joining a partner instead of onboarding', () => {
+  async function joinPartner(promptResult) {
+    dependencies = await createTestDependencies();
+    dependencies.notificationScheduler.promptResult = promptResult;
+    await renderApp(dependencies, '/join');
+    await joinPartnerByQr(dependencies);
+    await waitForPublication();
+  }
+
+  test.each(['denied', 'requestable'])(
+    'names deadlines in the banner after a refusal that leaves the permission %s',
+    async (promptResult) => {
+      await joinPartner(promptResult);
+
+      expect(screen.getByText(/You’ll miss reminders for deadlines and daily tasks/)).toBeOnTheScreen();
+    },
+  );
 });
 
 test('turning on deadline reminders in Settings shows the permission prompt', async () => {
