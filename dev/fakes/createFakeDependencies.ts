@@ -21,6 +21,7 @@ import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import { createFakeSystemBackup, type FakeSystemBackup } from './fakeSystemBackup';
 import { createFakeTileMap, type FakeTileMap } from './fakeTileMap';
 import type { SqlJsDatabase, SqlJsDatabaseFile } from './sqlJsDatabase';
+import { tweetnaclHasher } from './tweetnaclHasher';
 import { webCryptoRandomSource } from './webCryptoRandomSource';
 
 /** Dependencies whose stand-ins a test can inspect and control. */
@@ -64,6 +65,7 @@ export function createFakeDependencies(
     filePicker: createFakeFilePicker(fileStore),
     fileStore,
     haptics: createFakeHaptics(),
+    hasher: tweetnaclHasher,
     homeScreenWidget: createFakeHomeScreenWidget(clock),
     linkOpener: createFakeLinkOpener(),
     locationProvider: createFakeLocationProvider(),

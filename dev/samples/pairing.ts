@@ -9,10 +9,14 @@ import {
 import { deletePairingSecret } from '../../src/services/pairing/secretRepository';
 import { writePreference } from '../../src/services/preferences/preferenceRepository';
 import { saveProfile } from '../../src/services/profile/profileRepository';
-import { createStateMessage } from '../../src/services/sync/stateMessages';
+import {
+  createStateMessage,
+  readTableSnapshot
+} from '../../src/services/sync/stateMessages';
 import { MILLISECONDS_PER_DAY } from '../../src/utils/calendar/isoDate';
 import { deriveKeyAgreement, deriveKeyPair, KEY_BYTES } from '../../src/utils/sync/keyAgreement';
 import { MESSAGE_VERSION } from '../../src/utils/sync/syncMessage';
+import { tweetnaclHasher } from '../fakes/tweetnaclHasher';
 import { SAMPLE_PARTNER_DEVICE_ID } from './support/samplePartner';
 
 /** The sponsor, Alex, has confirmed the comparison number; the partner's first message has not arrived. */
@@ -31,8 +35,9 @@ async function seedUnconfirmedPairing(dependencies: PairingStorage): Promise<voi
 export async function seedPartner(dependencies: PairingStorage): Promise<void> {
   const { clock, database } = dependencies;
   await seedUnconfirmedPairing(dependencies);
+  const snapshot = await readTableSnapshot({ database, hasher: tweetnaclHasher }, 'host');
   const message = {
-    ...createStateMessage(database, 'host'),
+    ...createStateMessage(database, 'host', snapshot),
     deviceId: SAMPLE_PARTNER_DEVICE_ID,
     nickname: 'Sam',
   };

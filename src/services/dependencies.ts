@@ -8,6 +8,7 @@ import type { DateTimePickerView } from './device/dateTimePickerView';
 import type { FilePicker } from './device/filePicker';
 import type { FileStore } from './device/fileStore';
 import type { Haptics } from './device/haptics';
+import type { Hasher } from './device/hasher';
 import type { HomeScreenWidget } from './device/homeScreenWidget';
 import type { LinkOpener } from './device/linkOpener';
 import type { LocationProvider } from './device/locationProvider';
@@ -36,6 +37,7 @@ export type Dependencies = {
   filePicker: FilePicker;
   fileStore: FileStore;
   haptics: Haptics;
+  hasher: Hasher;
   homeScreenWidget: HomeScreenWidget;
   linkOpener: LinkOpener;
   locationProvider: LocationProvider;

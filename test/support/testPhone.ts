@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createFakeAppLifecycle } from '../../dev/fakes/fakeAppLifecycle';
 import { createFakeSecretStore } from '../../dev/fakes/fakeSecretStore';
 import { saveTaskState } from '../../src/services/checklist/checklistRepository';
@@ -23,6 +24,7 @@ export async function createTestPhone(nickname, relayClient, now = undefined) {
   const phone = {
     ...(await createStorageDependencies(now)),
     appLifecycle: createFakeAppLifecycle(),
+    hasher: { hashText: async (text) => createHash('sha512').update(text).digest('base64') },
     secretStore: createFakeSecretStore(),
     relayClient,
     syncController: null,

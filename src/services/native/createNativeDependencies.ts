@@ -9,6 +9,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeHaptics } from './nativeHaptics';
+import { nativeHasher } from './nativeHasher';
 import { nativeHomeScreenWidget } from './nativeHomeScreenWidget';
 import { nativeLinkOpener } from './nativeLinkOpener';
 import { nativeLocationProvider } from './nativeLocationProvider';
@@ -36,6 +37,7 @@ export function createNativeDependencies(): Dependencies {
     filePicker: nativeFilePicker,
     fileStore: nativeFileStore,
     haptics: nativeHaptics,
+    hasher: nativeHasher,
     homeScreenWidget: nativeHomeScreenWidget,
     linkOpener: nativeLinkOpener,
     locationProvider: nativeLocationProvider,

@@ -5,14 +5,19 @@ import type { PairingSecret } from '../../utils/sync/keyAgreement';
 import type { StateMessage } from '../../utils/sync/syncMessage';
 import type { SyncState } from '../../utils/sync/syncStatus';
 import { NONCE_BYTES } from '../../utils/sync/wireSchema';
-import type { Dependencies } from '../dependencies';
-import { incrementLastSeq, updatePartnerVersion } from '../pairing/pairingRepository';
+import { incrementLastSeq, readPairing, updatePartnerVersion } from '../pairing/pairingRepository';
 import { replaceDuplicateDeviceId } from '../pairing/replaceDuplicateDeviceId';
 import { createAutoResetEvent, throwIfAborted, waitForDelay, type AutoResetEvent } from './cancellation';
 import { longPollEnvelopes, retryWithBackoff, type RelayDependencies } from './relayRequests';
-import { createStateMessage, matchesPartnerDigest, mergeStateMessage } from './stateMessages';
+import {
+  createStateMessage,
+  mergeStateMessage,
+  readTableSnapshot,
+  type SnapshotDependencies,
+  type TableSnapshot,
+} from './stateMessages';
 
-type SessionDependencies = RelayDependencies & Pick<Dependencies, 'database'>;
+export type SessionDependencies = RelayDependencies & SnapshotDependencies;
 type LoopName = 'receive' | 'send';
 
 type SessionOptions = {
@@ -30,13 +35,17 @@ export class SyncSession {
   private readonly failingLoops = new Set<LoopName>();
   private hasFetched = false;
   /** Null from a change of the table until the send loop has hashed it. */
-  private localDigest: string | null = null;
+  private localSnapshot: TableSnapshot | null = null;
+  /** The latest local table whose digest the partner has reported. While it is null, the whole table is sent. */
+  private acknowledgedSnapshot: TableSnapshot | null = null;
+  private partnerDigest: string | null;
   private lastPostedState: Pick<StateMessage, 'deviceId' | 'digest'> | null = null;
 
   constructor(
     private readonly dependencies: SessionDependencies,
     private readonly options: SessionOptions,
   ) {
+    this.partnerDigest = readPairing(dependencies.database)?.partnerDigest ?? null;
     this.sendEvent = createAutoResetEvent(options.signal);
     this.firstFetchEvent = createAutoResetEvent(options.signal);
   }
@@ -50,8 +59,15 @@ export class SyncSession {
   }
 
   scheduleSend(): void {
-    this.localDigest = null;
+    this.localSnapshot = null;
     this.sendEvent.setEvent();
+  }
+
+  private compareDigests(): void {
+    if (!this.localSnapshot) return;
+    const areDigestsEqual = this.localSnapshot.digest === this.partnerDigest;
+    if (areDigestsEqual) this.acknowledgedSnapshot = this.localSnapshot;
+    this.options.onStateChange({ areDigestsEqual });
   }
 
   private async runReceiveLoop(): Promise<void> {
@@ -81,12 +97,13 @@ export class SyncSession {
   }
 
   private storeStateMessage(message: StateMessage): void {
-    const { secret, onMessageStored, onStateChange } = this.options;
+    const { secret, onMessageStored } = this.options;
     const changedEntries = mergeStateMessage(this.dependencies, secret.side, message);
+    this.partnerDigest = message.digest;
     const hasNewDeviceId =
       secret.side === 'joiner' && replaceDuplicateDeviceId(this.dependencies, message.deviceId);
     if (changedEntries.length > 0 || hasNewDeviceId) this.scheduleSend();
-    if (this.localDigest !== null) onStateChange({ areDigestsEqual: this.localDigest === message.digest });
+    this.compareDigests();
     onMessageStored(changedEntries);
   }
 
@@ -97,14 +114,10 @@ export class SyncSession {
 
   private async runSendLoop(): Promise<void> {
     await this.firstFetchEvent.waitForEvent();
-    // The periodic repost repairs every loss: a dropped response, an expired envelope, a restored backup.
-    const repostTimer = setInterval(() => {
-      this.lastPostedState = null;
-      this.scheduleSend();
-    }, REPOST_INTERVAL_MS);
+    const repostTimer = setInterval(() => this.scheduleRepost(), REPOST_INTERVAL_MS);
     try {
       while (true) {
-        await waitForDelay(SEND_DELAY_MS, this.options.signal);
+        await this.debounceSendEvent();
         await this.retryLoopStep('send', () => this.postChangedState());
         await this.sendEvent.waitForEvent();
       }
@@ -113,13 +126,30 @@ export class SyncSession {
     }
   }
 
+  /** The periodic repost repairs every loss: a dropped response, an expired envelope, a restored backup. */
+  private scheduleRepost(): void {
+    // A partner that has since reported another digest may have lost entries.
+    if (this.acknowledgedSnapshot?.digest !== this.partnerDigest) this.acknowledgedSnapshot = null;
+    this.lastPostedState = null;
+    this.scheduleSend();
+  }
+
+  /** Resolves SEND_DELAY_MS or more after the latest change of the table, so that the change is drawn first. */
+  private async debounceSendEvent(): Promise<void> {
+    do {
+      await waitForDelay(SEND_DELAY_MS, this.options.signal);
+    } while (this.sendEvent.resetEvent());
+  }
+
   private async postChangedState(): Promise<void> {
     const { database, randomSource, relayClient } = this.dependencies;
-    const { secret, signal, onStateChange } = this.options;
-    const message = createStateMessage(database, secret.side);
+    const { secret, signal } = this.options;
+    const snapshot = await readTableSnapshot(this.dependencies, secret.side);
+    throwIfAborted(signal);
+    this.localSnapshot = snapshot;
+    this.compareDigests();
+    const message = createStateMessage(database, secret.side, snapshot, this.acknowledgedSnapshot?.entries);
     const { deviceId, digest } = message;
-    this.localDigest = digest;
-    onStateChange({ areDigestsEqual: matchesPartnerDigest(database, digest) });
     if (digest === this.lastPostedState?.digest && deviceId === this.lastPostedState.deviceId) return;
 
     const seq = incrementLastSeq(database);

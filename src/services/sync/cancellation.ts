@@ -1,5 +1,10 @@
 /** A flag that one task sets and another waits for. A wait consumes the flag. */
-export type AutoResetEvent = { setEvent: () => void; waitForEvent: () => Promise<void> };
+export type AutoResetEvent = {
+  setEvent: () => void;
+  /** Consumes the flag without waiting, and returns whether it was set. */
+  resetEvent: () => boolean;
+  waitForEvent: () => Promise<void>;
+};
 
 /** React Native's AbortSignal has no throwIfAborted method. */
 export function throwIfAborted(signal: AbortSignal): void {
@@ -50,13 +55,19 @@ export function createAutoResetEvent(signal: AbortSignal): AutoResetEvent {
     resolveWait?.();
   }
 
+  function resetEvent(): boolean {
+    const wasSet = isSet;
+    isSet = false;
+    return wasSet;
+  }
+
   async function waitForEvent(): Promise<void> {
     throwIfAborted(signal);
     if (!isSet) await new Promise<void>((resolve) => (resolveWait = resolve));
-    isSet = false;
+    resetEvent();
     throwIfAborted(signal);
   }
 
   signal.addEventListener('abort', setEvent);
-  return { setEvent, waitForEvent };
+  return { setEvent, resetEvent, waitForEvent };
 }

@@ -15,10 +15,10 @@ import {
 import { readPairing } from '../pairing/pairingRepository';
 import { deletePendingUnpair, listPendingUnpairs } from '../pairing/secretRepository';
 import { throwIfAborted } from './cancellation';
-import { retryWithBackoff, type RelayDependencies } from './relayRequests';
-import { SyncSession } from './SyncSession';
+import { retryWithBackoff } from './relayRequests';
+import { SyncSession, type SessionDependencies } from './SyncSession';
 
-type SyncDependencies = PairingStorage & RelayDependencies & Pick<Dependencies, 'appLifecycle'>;
+type SyncDependencies = PairingStorage & SessionDependencies & Pick<Dependencies, 'appLifecycle'>;
 
 type SyncOptions = {
   /** If false, the database is never accessed and only pending unpairs are delivered. */

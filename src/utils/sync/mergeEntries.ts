@@ -1,6 +1,3 @@
-import { fromByteArray } from 'base64-js';
-import { strToU8 } from 'fflate';
-import nacl from 'tweetnacl';
 import { compareStrings } from '../text/compareStrings';
 import type { Entry } from './entry';
 
@@ -15,10 +12,10 @@ export function selectNewerEntries(localEntries: readonly Entry[], remoteEntries
   return remoteEntries.filter((entry) => isNewerEntry(entry, localEntriesByKey.get(entry.key)));
 }
 
-/** Returns the base64 SHA-512 hash of a table. It does not depend on the order of `entries`. */
-export function calculateDigest(entries: readonly Entry[]): string {
+/** Returns the text whose hash is a table's digest. It does not depend on the order of `entries`. */
+export function serializeTable(entries: readonly Entry[]): string {
   const rows = [...entries]
     .sort((left, right) => compareStrings(left.key, right.key))
     .map(({ key, hlc, value }) => [key, hlc, value]);
-  return fromByteArray(nacl.hash(strToU8(JSON.stringify(rows))));
+  return JSON.stringify(rows);
 }

@@ -46,6 +46,24 @@ function readTaskProgress({ database }, task) {
   });
 }
 
+/** Returns a function that lists the entry keys of each message that the host has posted since this call. */
+function recordPostedKeys(host) {
+  const postSpy = jest.spyOn(host.relayClient, 'postEnvelope');
+  return () =>
+    postSpy.mock.calls.map(([, envelope]) =>
+      decryptEnvelope(envelope, JOINER_SECRET).entries.map(({ key }) => key),
+    );
+}
+
+/** Runs `callback` while the next digest of `phone` is being calculated. */
+function interceptNextHash({ hasher }, callback) {
+  const { hashText } = hasher;
+  jest.spyOn(hasher, 'hashText').mockImplementationOnce((text) => {
+    callback();
+    return hashText(text);
+  });
+}
+
 describe('first sync', () => {
   test('stores the partner’s nickname and device id', async () => {
     const { host, joiner } = await createPairedPhones();
@@ -196,19 +214,68 @@ describe('merging', () => {
   });
 });
 
+describe('after an acknowledged note', () => {
+  async function createPhonesWithNote() {
+    const phones = await createPairedPhones();
+    phones.host.writeValue(NOTES_KEY, 'Pet room');
+    await runSyncCycle();
+    return phones;
+  }
+
+  test('posts a check-off without the note', async () => {
+    const { host } = await createPhonesWithNote();
+    const listPostedKeys = recordPostedKeys(host);
+
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await runSyncCycle();
+
+    expect(listPostedKeys()).toEqual([[STATE_KEY]]);
+  });
+
+  test('reposts only the check-off while the partner’s app is closed', async () => {
+    const { host, joiner } = await createPhonesWithNote();
+    joiner.terminateApp();
+    const listPostedKeys = recordPostedKeys(host);
+
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listPostedKeys()).toEqual([[STATE_KEY], [STATE_KEY]]);
+  });
+
+  test('includes an unacknowledged check-off in the message that replaces it', async () => {
+    const { host, joiner } = await createPhonesWithNote();
+    joiner.terminateApp();
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await runSyncCycle();
+    const listPostedKeys = recordPostedKeys(host);
+
+    host.writeValue('task/ship-car/state', DONE_STATE);
+    await runSyncCycle();
+
+    expect(listPostedKeys()).toEqual([[STATE_KEY, 'task/ship-car/state']]);
+  });
+
+  test('sends the note again within a minute if the partner has lost it', async () => {
+    const { joiner } = await createPhonesWithNote();
+
+    await editConcurrently([joiner], () => joiner.database.runStatement('DELETE FROM entries'));
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(joiner.readValue(NOTES_KEY)).toBe('Pet room');
+  });
+});
+
 describe('once converged', () => {
   test('posts one message a minute, without entries', async () => {
     const { host } = await createPairedPhones();
     host.writeValue(STATE_KEY, DONE_STATE);
     await runSyncCycle();
-    const postSpy = jest.spyOn(host.relayClient, 'postEnvelope');
+    const listPostedKeys = recordPostedKeys(host);
 
     await jest.advanceTimersByTimeAsync(180_000);
 
-    const postedEntries = postSpy.mock.calls.map(
-      ([, envelope]) => decryptEnvelope(envelope, JOINER_SECRET).entries,
-    );
-    expect(postedEntries).toEqual([[], [], []]);
+    expect(listPostedKeys()).toEqual([[], [], []]);
   });
 
   test('leaves only an acknowledgement at the relay for a closed app', async () => {
@@ -236,6 +303,39 @@ describe('scheduling', () => {
     await jest.advanceTimersByTimeAsync(17);
 
     expect(selectSpy).not.toHaveBeenCalled();
+  });
+
+  test('reads no table during the first frame after an edit that closely follows another', async () => {
+    const { host } = await createPairedPhones();
+    host.writeValue(NOTES_KEY, 'Pet room');
+    await jest.advanceTimersByTimeAsync(30);
+    host.writeValue(STATE_KEY, DONE_STATE);
+    const selectSpy = jest.spyOn(host.database, 'selectRows');
+
+    await jest.advanceTimersByTimeAsync(17);
+
+    expect(selectSpy).not.toHaveBeenCalled();
+  });
+
+  test('sends an edit that is made while the table is being hashed', async () => {
+    const { host, joiner } = await createPairedPhones();
+    interceptNextHash(host, () => host.writeValue(NOTES_KEY, 'Pet room'));
+
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await runSyncCycle();
+
+    expect(joiner.readValue(NOTES_KEY)).toBe('Pet room');
+  });
+
+  test('posts nothing if sync stops while the table is being hashed', async () => {
+    const { host } = await createPairedPhones();
+    const listPostedKeys = recordPostedKeys(host);
+    interceptNextHash(host, host.terminateApp);
+
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await runSyncCycle();
+
+    expect(listPostedKeys()).toEqual([]);
   });
 
   test('keeps no request or timer while in the background', async () => {
