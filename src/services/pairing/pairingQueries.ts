@@ -41,7 +41,7 @@ export function useDismissUnpairNoticeMutation(): DatabaseMutation<void> {
 export function useSaveIdentityMutation(): DatabaseMutation<Identity> {
   const queryKeys = [profileQueryKey, getPreferenceQueryKey(nicknamePreference)];
   return useDatabaseMutation(queryKeys, (dependencies, { nickname, role }: Identity) => {
-    // A phone that joins without onboarding has no profile yet. Home asks it for the notification permission.
+    // A phone that joins without onboarding has no profile yet.
     const notifyDaily = readProfile(dependencies.database)?.notifyDaily ?? true;
     saveProfile(dependencies, { role, notifyDaily });
     writePreference(dependencies.database, nicknamePreference, nickname);
