@@ -9,10 +9,7 @@ import {
 import { deletePairingSecret } from '../../src/services/pairing/secretRepository';
 import { writePreference } from '../../src/services/preferences/preferenceRepository';
 import { saveProfile } from '../../src/services/profile/profileRepository';
-import {
-  createStateMessage,
-  readTableSnapshot
-} from '../../src/services/sync/stateMessages';
+import { createStateMessage, readTableSnapshot } from '../../src/services/sync/stateMessages';
 import { MILLISECONDS_PER_DAY } from '../../src/utils/calendar/isoDate';
 import { deriveKeyAgreement, deriveKeyPair, KEY_BYTES } from '../../src/utils/sync/keyAgreement';
 import { MESSAGE_VERSION } from '../../src/utils/sync/syncMessage';

@@ -25,7 +25,7 @@ export async function pollEnvelopes(
       // Created before the query, so that an insert during the query still wakes this poll.
       const wakeUp = new Promise<void>((resolve) => (resolveWakeUp = resolve));
       const envelopes = await envelopeStore.fetchEnvelopes(pairIdHash, afterSeq);
-      if (envelopes.length > 0 || isTimedOut) return envelopes;
+      if (envelopes.length > 0 || isTimedOut || signal.aborted) return envelopes;
       await wakeUp;
     } while (!signal.aborted);
     return [];
