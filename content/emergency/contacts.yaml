@@ -21,6 +21,20 @@
       bleeding,
       seizure,
       smoke,
+      can’t breathe,
+      passed out,
+      collapsed,
+      won’t wake up,
+      drowning,
+      allergic reaction,
+      throat swelling,
+      anaphylaxis,
+      fell and hit head,
+      in labor,
+      overdose,
+      smell gas,
+      gas leak,
+      carbon monoxide,
     ]
   sourceIds: [bund, mainz, ils]
 
@@ -30,7 +44,21 @@
   group: german
   highlight: police
   whenToCall: A crime, a threat or a crash with no one hurt.
-  keywords: [Polizei, emergency, car accident, break-in, theft]
+  keywords:
+    [
+      Polizei,
+      emergency,
+      car accident,
+      break-in,
+      theft,
+      intruder,
+      missing child,
+      kidnapped,
+      being followed,
+      stalker,
+      threatened,
+      attacked,
+    ]
   sourceIds: [mainz, konz]
 
 - id: doctor-on-call
@@ -58,7 +86,20 @@
   group: german
   highlight: urgentCare
   whenToCall: A child, adult or pet swallowed something harmful. Always open.
-  keywords: [Giftnotruf, overdose]
+  keywords:
+    [
+      Giftnotruf,
+      overdose,
+      took too many pills,
+      drank,
+      bleach,
+      cleaner,
+      detergent,
+      laundry pod,
+      chemicals,
+      toxic,
+      poisonous,
+    ]
   sourceIds: [giz, mkuem]
 
 - id: ramstein-law-enforcement
@@ -104,7 +145,7 @@
   dsn: 479-2370
   group: onBase
   whenToCall: Help with abuse at home, during the day.
-  keywords: [domestic violence]
+  keywords: [domestic violence, child abuse, neglect]
   sourceIds: [ka-dava]
 
 - id: domestic-abuse-advocate
@@ -112,7 +153,21 @@
   phone: '+491736284624'
   group: onBase
   whenToCall: Help with abuse at home, after hours. If no one answers, call 116 016.
-  keywords: [domestic violence, DAVA, husband hit me, wife hit me, partner hurts me, afraid, not safe]
+  keywords:
+    [
+      domestic violence,
+      DAVA,
+      husband hit me,
+      wife hit me,
+      partner hurts me,
+      afraid,
+      scared,
+      not safe,
+      abusive,
+      threatened me,
+      boyfriend,
+      girlfriend,
+    ]
   sourceIds: [ka-dava]
 
 - id: ramstein-sapr
@@ -155,7 +210,21 @@
   phone: '116016'
   group: german
   whenToCall: Free, anonymous support at any hour. You can ask for English.
-  keywords: [domestic abuse, Hilfetelefon, husband hit me, wife hit me, partner hurts me, afraid, not safe]
+  keywords:
+    [
+      domestic abuse,
+      Hilfetelefon,
+      husband hit me,
+      wife hit me,
+      partner hurts me,
+      afraid,
+      scared,
+      not safe,
+      abusive,
+      threatened me,
+      boyfriend,
+      girlfriend,
+    ]
   sourceIds: [attendorn, hilfe, parit]
 
 - id: crisis-listening
@@ -163,6 +232,7 @@
   phone: '08001110111'
   group: german
   whenToCall: You need someone to talk to. Free and anonymous; ask if they speak English.
+  keywords: [lonely, homesick, overwhelmed, sad, grief]
   sourceIds: [konz, adhoc]
 
 - id: youth-helpline
@@ -210,7 +280,25 @@
   group: support
   whenToCall: Thoughts of suicide or any crisis. Always open. On a base phone, dial 988.
   highlight: urgentCare
-  keywords: [mental health, depression, depressed, suicidal, kill myself, want to die, self-harm]
+  keywords:
+    [
+      mental health,
+      depression,
+      depressed,
+      suicidal,
+      kill myself,
+      want to die,
+      end my life,
+      end it all,
+      don’t want to live anymore,
+      hopeless,
+      hurt myself,
+      self-harm,
+      cutting,
+      panic attack,
+      anxiety,
+      PTSD,
+    ]
   sourceIds: [lists]
 
 - id: safe-helpline
