@@ -35,6 +35,12 @@ test.each([
   ['I want to kill myself', 'contact:military-crisis-line'],
   ['my husband hit me', 'contact:domestic-abuse-advocate'],
   ['chest pain', 'contact:ambulance-fire'],
+  ['want to end my life', 'contact:military-crisis-line'],
+  ['my husband is talking about suicide', 'contact:military-crisis-line'],
+  ['my kid drank bleach', 'contact:poison-control'],
+  ['I smell gas', 'contact:ambulance-fire'],
+  ['he passed out', 'contact:ambulance-fire'],
+  ['my child is missing', 'contact:german-police'],
 ])('the crisis query "%s" finds %s in the top two', (query, expected) => {
   expect(searchContent(query, 'settled', 'activeDuty').slice(0, 2)).toContain(expected);
 });
