@@ -27,6 +27,7 @@ export async function seedEveryRecord(
   seedReceipt(dependencies, { note: 'Bäckerei Müller, "groß"', photoCount: 1 });
   const stay = createStay({
     id: 'sample-stay',
+    occupancyChanges: [{ startDate: '2027-06-29', age12OrOverCount: 2, under12Count: 2, hasKitchen: true }],
     filings: [{ firstDayNumber: 1, dayCount: 10, status: 'filed' }],
   });
   saveStay(database, {

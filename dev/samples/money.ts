@@ -80,6 +80,17 @@ export function seedTlaStay(dependencies: MoneySeedDependencies): void {
   seedHotelBill(dependencies, addCalendarDays(checkInDate, 10), 14, { photoCount: 2 });
 }
 
+/** Night 24 of 30. The sponsor came alone, and the family joined on night 15 in a suite with a kitchen. */
+export function seedLateArrivalStay(dependencies: MoneySeedDependencies): void {
+  const checkInDate = seedStay(dependencies, 24, {
+    id: 'sample-late-arrival',
+    occupants: { age12OrOverCount: 1, under12Count: 0 },
+    occupancyChanges: [{ startDate: getPastDate(dependencies, 9), ...FAMILY_OF_FOUR, hasKitchen: true }],
+  });
+  seedHotelBill(dependencies, checkInDate, 14, { amountCents: 14 * 11_900 });
+  seedHotelBill(dependencies, addCalendarDays(checkInDate, 14), 10);
+}
+
 /** Day 8, with one night unlogged and a rate change on day 5. */
 export function seedTqsaStay(dependencies: MoneySeedDependencies): void {
   const rates = { lodgingRateCents: 20_000, mealsRateCents: 10_000, exchangeRateMicros: 1_080_000 };

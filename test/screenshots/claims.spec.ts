@@ -24,6 +24,20 @@ test('claims: a TLA stay', async ({ page }) => {
   await captureScreen(page, 'claims-tla-calculation', FULL_LENGTH);
 });
 
+test('claims: a family that arrives after the sponsor', async ({ page }) => {
+  await openPreview(page, '/stays', { samples: ['seedArrivalDay', 'seedLateArrivalStay'] });
+  await captureScreen(page, 'claims-late-arrival-stays', FULL_LENGTH);
+  await clickButton(page, /^People at check-in/);
+  await captureScreen(page, 'claims-form-occupancy');
+  await clickButton(page, 'Close');
+  await clickButton(page, /^People from/);
+  await captureScreen(page, 'claims-form-occupancy-change', FULL_LENGTH);
+  await clickButton(page, 'Close');
+  await clickButton(page, /^TLA claim 2/);
+  await clickButton(page, 'How it’s calculated');
+  await captureScreen(page, 'claims-late-arrival-calculation', FULL_LENGTH);
+});
+
 test('claims: a TQSA stay', async ({ page }) => {
   await openPreview(page, RECEIPTS_ROUTE, { samples: ['seedArrivedCivilian', 'seedTqsaStay'] });
   await captureScreen(page, 'claims-tqsa-log');
@@ -83,6 +97,7 @@ test('claims: a stay for one person, added from Home', async ({ page }) => {
 
 const PDF_SAMPLES = {
   tla: ['seedTlaStay', '/stays/sample-tla/1'],
+  'tla-late-arrival': ['seedLateArrivalStay', '/stays/sample-late-arrival/2'],
   tqsa: ['seedTqsaStay', '/stays/sample-tqsa/1'],
   'tqsa-full-period': ['seedLongTqsaStay', '/stays/sample-long-tqsa/1'],
   'expense-report': ['seedExpenseReportStay', '/stays/sample-report/1'],

@@ -42,6 +42,7 @@ export function createStay(overrides: Partial<Stay> = {}): Stay {
     dayLimit: 30,
     occupants: { age12OrOverCount: 2, under12Count: 0 },
     hasKitchen: false,
+    occupancyChanges: [],
     rates: { lodgingRateCents: 20_000, mealsRateCents: 10_000, exchangeRateMicros: null },
     rateChanges: [],
     filings: [],

@@ -1,48 +1,39 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import * as v from 'valibot';
-import {
-  useDeleteRateChangeMutation,
-  useSaveStayMutation,
-  useStaysQuery,
-} from '../../services/claims/stayQueries';
+import { useSaveStayMutation } from '../../services/claims/stayQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { isoDateSchema, type IsoDate } from '../../utils/calendar/isoDate';
-import { convertRatesToDraft, parseRateChange, validateRateChange } from '../../utils/claims/ratesDraft';
-import { getRatesOnDate, removeRateChange, type Stay } from '../../utils/claims/stay';
+import { convertRatesToDraft, parseRateChange, ratesSchema, type RatesDraft } from '../../utils/claims/ratesDraft';
+import type { Stay } from '../../utils/claims/stay';
+import { getRatesOnDate, validateChangeDate } from '../../utils/claims/stayChanges';
+import { listFieldErrors } from '../../utils/money/fieldSchemas';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerField } from '../ui/form/PickerField';
 import { useSheetForm } from '../ui/form/useSheetForm';
-import { IconButton } from '../ui/IconButton';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
-import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
+import { DeleteChangeButton } from './DeleteChangeButton';
 import { RateFields } from './RateFields';
+import { useInitialStay } from './useInitialStay';
 
 /** Edits the change on `startDate` if there is one. Otherwise it adds one, from `startDate` or today. */
 export type RateChangeFormParameters = { stayId?: string; startDate?: string };
 
 function RateChangeForm({ stay, startDate }: { stay: Stay; startDate?: IsoDate }): ReactNode {
   const today = useToday();
-  const change = stay.rateChanges.find((candidate) => candidate.startDate === startDate);
   const saveStayMutation = useSaveStayMutation();
-  const stayWithoutChange = change ? removeRateChange(stay, change.startDate) : stay;
+  const change = stay.rateChanges.find((candidate) => candidate.startDate === startDate);
+  const otherChanges = stay.rateChanges.filter((candidate) => candidate !== change);
   const form = useSheetForm({
     initialValues: {
       startDate: startDate ?? today,
       ...convertRatesToDraft(change ?? getRatesOnDate(stay, startDate ?? today)),
     },
-    validate: (draft) => validateRateChange(draft, stayWithoutChange),
+    validate: (draft) => ({
+      ...validateChangeDate(stay, otherChanges, draft.startDate),
+      ...listFieldErrors<RatesDraft>(ratesSchema, draft),
+    }),
     onSave: (draft) =>
-      saveStayMutation.mutateAsync({
-        ...stay,
-        rateChanges: [...stayWithoutChange.rateChanges, parseRateChange(draft)],
-      }),
-  });
-  const deleteChange = useDeleteWithUndo({
-    message: 'Rate change deleted',
-    deleteMutation: useDeleteRateChangeMutation(stay),
-    restoreMutation: saveStayMutation,
-    onDeleted: form.finishForm,
+      saveStayMutation.mutateAsync({ ...stay, rateChanges: [...otherChanges, parseRateChange(draft)] }),
   });
   return (
     <FormSheet
@@ -50,11 +41,10 @@ function RateChangeForm({ stay, startDate }: { stay: Stay; startDate?: IsoDate }
       title="Rate change"
       headerActions={
         change && (
-          <IconButton
-            icon={Trash}
-            variant="danger"
-            label="Delete rate change"
-            onPress={() => deleteChange(change.startDate)}
+          <DeleteChangeButton
+            stay={stay}
+            stayWithoutChange={{ ...stay, rateChanges: otherChanges }}
+            onDeleted={form.finishForm}
           />
         )
       }
@@ -71,9 +61,7 @@ function RateChangeForm({ stay, startDate }: { stay: Stay; startDate?: IsoDate }
 }
 
 export function RateChangeFormScreen({ stayId, startDate }: RateChangeFormParameters): ReactNode {
-  const stays = useStaysQuery();
-  // Read once, so that the sheet keeps its content while it closes after a deletion.
-  const [stay] = useState(() => stays.find(({ id }) => id === stayId));
+  const stay = useInitialStay(stayId);
   if (!stay) return <NotFoundScreen title="That stay is gone" />;
   return <RateChangeForm stay={stay} startDate={v.is(isoDateSchema, startDate) ? startDate : undefined} />;
 }

@@ -4,7 +4,7 @@ import { ALLOWANCE_TERMS } from '../../utils/claims/describeClaim';
 import { describeCheckOut } from '../../utils/claims/describeStay';
 import { STAY_TYPE_LABELS, type Allowance } from '../../utils/claims/stay';
 import { getDefaultDayLimit, type StayDraft } from '../../utils/claims/stayDraft';
-import { RowGroup } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { PickerField } from '../ui/form/PickerField';
 import { TextField } from '../ui/form/TextField';
@@ -12,8 +12,7 @@ import type { SheetForm } from '../ui/form/useSheetForm';
 import { createOptions } from '../ui/options';
 import { RadioCards, type RadioCardOption } from '../ui/RadioCards';
 import { Section } from '../ui/Section';
-import { SwitchRow } from '../ui/SwitchRow';
-import { OccupantStepper } from './OccupantStepper';
+import { OccupancyFields } from './OccupancyFields';
 import { RateFields } from './RateFields';
 
 type StayFieldsProps = { form: SheetForm<StayDraft> };
@@ -58,24 +57,14 @@ export function StayRateFields({ form }: StayFieldsProps): ReactNode {
   return <RateFields allowance={form.values.allowance} getControlProps={form.getControlProps} />;
 }
 
-function OccupantFields({ form }: StayFieldsProps): ReactNode {
+export function StayOccupancyFields({ form }: StayFieldsProps): ReactNode {
   return (
-    <RowGroup>
-      <OccupantStepper
-        title="Age 12 or over"
-        subtitle="Count the sponsor too"
-        minCount={1}
-        {...form.getControlProps('age12OrOverCount')}
-      />
-      <OccupantStepper title="Under 12" minCount={0} {...form.getControlProps('under12Count')} />
-      {form.values.allowance === 'tla' && (
-        <SwitchRow
-          title="Full kitchen"
-          subtitle="Only if it has a stove, counter, fridge, sink, table, chairs, cookware and dishes. It lowers the meals rate."
-          {...form.getControlProps('hasKitchen')}
-        />
-      )}
-    </RowGroup>
+    <>
+      <OccupancyFields allowance={form.values.allowance} getControlProps={form.getControlProps} />
+      <AppText variant="secondary" color="textMuted">
+        If someone arrives later or leaves early, add that afterward in Stays and claims.
+      </AppText>
+    </>
   );
 }
 
@@ -98,8 +87,8 @@ export function AllStayFields({ form }: StayFieldsProps): ReactNode {
         onChange={(value) => changeStayKind({ allowance: value, stayType })}
       />
       {allowance !== 'none' && (
-        <Section title="Who’s staying">
-          <OccupantFields form={form} />
+        <Section title="People at check-in">
+          <StayOccupancyFields form={form} />
         </Section>
       )}
       <Section title="When">

@@ -17,15 +17,18 @@ import { useSheetForm } from '../ui/form/useSheetForm';
 import { IconButton } from '../ui/IconButton';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
-import { AllStayFields, StayLengthFields, StayRateFields } from './StayFields';
+import { AllStayFields, StayLengthFields, StayOccupancyFields, StayRateFields } from './StayFields';
+import { useInitialStay } from './useInitialStay';
 
-/** Without `stayId` the form adds a stay. A `part` of `length` or `rates` shows only those fields. */
+/** Without `stayId` the form adds a stay. A `part` from FORM_PARTS shows only those fields. */
 export type StayFormParameters = { stayId?: string; part?: string };
 
+const FORM_PARTS = ['length', 'occupancy', 'rates'] as const;
 const FORM_MODES = {
   add: { title: 'New stay', Fields: AllStayFields },
   edit: { title: 'Edit stay', Fields: AllStayFields },
   length: { title: 'Length of your stay', Fields: StayLengthFields },
+  occupancy: { title: 'People at check-in', Fields: StayOccupancyFields },
   rates: { title: 'Rates at check-in', Fields: StayRateFields },
 };
 
@@ -73,10 +76,8 @@ function NewStayForm(): ReactNode {
 }
 
 export function StayFormScreen({ stayId, part }: StayFormParameters): ReactNode {
-  const stays = useStaysQuery();
-  // Read once, so that the sheet keeps its content while it closes after a deletion.
-  const [stay] = useState(() => stays.find(({ id }) => id === stayId));
+  const stay = useInitialStay(stayId);
   if (stayId === undefined) return <NewStayForm />;
   if (!stay) return <NotFoundScreen title="That stay is gone" />;
-  return <StayForm stay={stay} mode={part === 'length' || part === 'rates' ? part : 'edit'} />;
+  return <StayForm stay={stay} mode={FORM_PARTS.find((name) => name === part) ?? 'edit'} />;
 }

@@ -1,12 +1,24 @@
-import type { ClaimFiling, Occupants, RateChange, Stay, StayRates } from '../../utils/claims/stay';
+import type { ClaimFiling, OccupancyChange, Occupants, RateChange, Stay, StayRates } from '../../utils/claims/stay';
 import type { Database } from '../device/database';
 
 type StayRow = Pick<Stay, 'id' | 'allowance' | 'stayType' | 'checkInDate' | 'checkOutDate' | 'dayLimit'> &
   Occupants &
   StayRates & { hasKitchen: 0 | 1 };
+type OccupancyChangeRow = Omit<OccupancyChange, 'hasKitchen'> & { hasKitchen: 0 | 1 };
 
+const OCCUPANCY_COLUMNS =
+  'age_12_or_over_count AS age12OrOverCount, under_12_count AS under12Count, has_kitchen AS hasKitchen';
 const RATE_COLUMNS = `lodging_rate_cents AS lodgingRateCents, meals_rate_cents AS mealsRateCents,
   exchange_rate_micros AS exchangeRateMicros`;
+
+function listOccupancyChanges(database: Database, stayId: string): OccupancyChange[] {
+  const rows = database.selectRows<OccupancyChangeRow>(
+    `SELECT start_date AS startDate, ${OCCUPANCY_COLUMNS}
+     FROM stay_occupancy_changes WHERE stay_id = ? ORDER BY start_date`,
+    [stayId],
+  );
+  return rows.map((row) => ({ ...row, hasKitchen: row.hasKitchen === 1 }));
+}
 
 function listRateChanges(database: Database, stayId: string): RateChange[] {
   return database.selectRows<RateChange>(
@@ -27,8 +39,7 @@ function listFilings(database: Database, stayId: string): ClaimFiling[] {
 export function listStays(database: Database): Stay[] {
   const rows = database.selectRows<StayRow>(
     `SELECT id, allowance, stay_type AS stayType, check_in_date AS checkInDate, check_out_date AS checkOutDate,
-       day_limit AS dayLimit, age_12_or_over_count AS age12OrOverCount, under_12_count AS under12Count,
-       has_kitchen AS hasKitchen, ${RATE_COLUMNS}
+       day_limit AS dayLimit, ${OCCUPANCY_COLUMNS}, ${RATE_COLUMNS}
      FROM stays ORDER BY check_in_date`,
   );
   return rows.map(
@@ -36,6 +47,7 @@ export function listStays(database: Database): Stay[] {
       ...row,
       hasKitchen: row.hasKitchen === 1,
       occupants: { age12OrOverCount, under12Count },
+      occupancyChanges: listOccupancyChanges(database, row.id),
       rates: { lodgingRateCents, mealsRateCents, exchangeRateMicros },
       rateChanges: listRateChanges(database, row.id),
       filings: listFilings(database, row.id),
@@ -47,12 +59,12 @@ function listRateValues(rates: StayRates): (number | null)[] {
   return [rates.lodgingRateCents, rates.mealsRateCents, rates.exchangeRateMicros];
 }
 
-/** Also deletes the stay's rate changes and filings. Receipts belong to dates, not stays, and remain. */
+/** Also deletes the stay's changes and filings. Receipts belong to dates, not stays, and remain. */
 export function deleteStay(database: Database, stayId: string): void {
   database.runStatement('DELETE FROM stays WHERE id = ?', [stayId]);
 }
 
-/** Replaces the stay together with its rate changes and filings. Call it in a transaction. */
+/** Replaces the stay together with its changes and filings. Call it in a transaction. */
 export function saveStay(database: Database, stay: Stay): void {
   deleteStay(database, stay.id);
   database.runStatement(
@@ -72,6 +84,13 @@ export function saveStay(database: Database, stay: Stay): void {
       ...listRateValues(stay.rates),
     ],
   );
+  for (const { startDate, age12OrOverCount, under12Count, hasKitchen } of stay.occupancyChanges) {
+    database.runStatement(
+      `INSERT INTO stay_occupancy_changes (stay_id, start_date, age_12_or_over_count, under_12_count, has_kitchen)
+       VALUES (?, ?, ?, ?, ?)`,
+      [stay.id, startDate, age12OrOverCount, under12Count, Number(hasKitchen)],
+    );
+  }
   for (const change of stay.rateChanges) {
     database.runStatement(
       `INSERT INTO stay_rate_changes (stay_id, start_date, lodging_rate_cents, meals_rate_cents, exchange_rate_micros)

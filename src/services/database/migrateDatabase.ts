@@ -6,6 +6,7 @@ import { pairingMigration } from './migrations/004-pairing';
 import { contentMigration } from './migrations/005-content';
 import { placesMigration } from './migrations/006-places';
 import { appointmentsMigration } from './migrations/007-appointments';
+import { occupancyMigration } from './migrations/008-occupancy';
 
 /** Append only: `user_version` is the number of migrations applied, and a released one never changes. */
 export const MIGRATIONS: readonly string[] = [
@@ -16,6 +17,7 @@ export const MIGRATIONS: readonly string[] = [
   contentMigration,
   placesMigration,
   appointmentsMigration,
+  occupancyMigration,
 ];
 
 export function readSchemaVersion(database: Database): number {

@@ -6,7 +6,8 @@ import { convertEuroCents } from '../money/exchangeRate';
 import type { EntriesByDate, ReceiptEntry } from '../receipts/receiptEntries';
 import type { ClaimPeriod } from './claimPeriods';
 import { estimateDay, type DayEstimate } from './estimateDay';
-import { getRatesOnDate, type Stay } from './stay';
+import type { Stay } from './stay';
+import { getRatesOnDate } from './stayChanges';
 
 export type ClaimContext = {
   rules: AllowanceRules;
@@ -57,8 +58,7 @@ function listClaimEntries({ entriesByDate }: ClaimContext, stay: Stay, date: Iso
 function buildDay(context: ClaimContext, stay: Stay, date: IsoDate, dayNumber: number): ClaimDay {
   const entries = listClaimEntries(context, stay, date);
   const totals = sumByCurrency(entries);
-  const rates = getRatesOnDate(stay, date);
-  const { exchangeRateMicros } = rates;
+  const { exchangeRateMicros } = getRatesOnDate(stay, date);
   const spentCents =
     totals.USD + (exchangeRateMicros === null ? 0 : convertEuroCents(totals.EUR, exchangeRateMicros));
   return {
@@ -70,7 +70,7 @@ function buildDay(context: ClaimContext, stay: Stay, date: IsoDate, dayNumber: n
     unconvertedEuroCents: exchangeRateMicros === null ? totals.EUR : 0,
     isUpcoming: date > context.today && entries.length === 0,
     isLodgingMissing: date < context.today && !entries.some(isLodging),
-    estimate: estimateDay(context.rules, stay, { dayNumber, rates, spentCents }),
+    estimate: estimateDay(context.rules, stay, { date, dayNumber, spentCents }),
   };
 }
 

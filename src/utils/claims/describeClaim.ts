@@ -4,7 +4,7 @@ import { sumCents } from '../money/cents';
 import { formatDollars, formatMoney, formatTotals } from '../money/formatMoney';
 import { listReportedDays, type Claim } from './buildClaim';
 import type { ClaimPeriod } from './claimPeriods';
-import { getDayNumber, type Allowance, type Stay } from './stay';
+import { countOccupants, getDayNumber, type Allowance, type Stay } from './stay';
 
 type AllowanceTerms = {
   fullName: string;
@@ -103,6 +103,10 @@ export function describeClaimAmount(claim: Claim): {
     caption: 'estimated claim',
     euroNote: unconvertedEuroCents > 0 ? euroNote : null,
   };
+}
+
+export function isEstimateForOnePerson({ days }: Claim): boolean {
+  return days.every(({ estimate }) => estimate !== null && countOccupants(estimate.occupancy) === 1);
 }
 
 /** "TLA-claim-2-2027-06-25" */

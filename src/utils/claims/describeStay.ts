@@ -6,7 +6,8 @@ import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
 import type { ClaimPeriod } from './claimPeriods';
 import { ALLOWANCE_TERMS } from './describeClaim';
-import { countNights, getRatesOnDate, type Stay, type StayRates } from './stay';
+import { countNights, type Allowance, type Occupancy, type Occupants, type Stay, type StayRates } from './stay';
+import { getRatesOnDate, listChangesWithin } from './stayChanges';
 import type { StayDraft } from './stayDraft';
 
 /** "Jun 15 to Jul 26 · 41 nights approved" */
@@ -23,6 +24,20 @@ export function describeStayLength(
   ]);
 }
 
+/** "2 people 12 or over, 1 child under 12" */
+export function describeOccupants({ age12OrOverCount, under12Count }: Occupants): string {
+  const olderText = `${formatCount(age12OrOverCount, 'person', 'people')} 12 or over`;
+  return under12Count === 0
+    ? olderText
+    : `${olderText}, ${formatCount(under12Count, 'child', 'children')} under 12`;
+}
+
+/** "2 people 12 or over · No kitchen". Only TLA depends on the kitchen. */
+export function describeOccupancy(allowance: Allowance, occupancy: Occupancy): string {
+  const kitchenText = occupancy.hasKitchen ? 'Kitchen' : 'No kitchen';
+  return joinDetails([describeOccupants(occupancy), allowance === 'tla' && kitchenText]);
+}
+
 /** "$200.00 lodging · $100.00 meals · $1.08 a euro" */
 export function describeRates({ lodgingRateCents, mealsRateCents, exchangeRateMicros }: StayRates): string {
   const ratesText = joinDetails([
@@ -35,8 +50,7 @@ export function describeRates({ lodgingRateCents, mealsRateCents, exchangeRateMi
 
 /** "$200.00 lodging · $100.00 meals · New rates from Jul 1" */
 export function describePeriodRates({ stay, startDate, endDate }: ClaimPeriod): string {
-  const changeTexts = stay.rateChanges
-    .filter((change) => startDate < change.startDate && change.startDate <= endDate)
+  const changeTexts = listChangesWithin(stay.rateChanges, { startDate, endDate })
     .map((change) => `New rates from ${formatShortDate(change.startDate)}`);
   return joinDetails([describeRates(getRatesOnDate(stay, startDate)), ...changeTexts]);
 }

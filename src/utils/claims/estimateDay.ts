@@ -1,3 +1,4 @@
+import type { IsoDate } from '../calendar/isoDate';
 import type { AllowanceRules } from '../content/allowanceSchema';
 import {
   calculateTlaDayCents,
@@ -7,10 +8,12 @@ import {
   calculateTqsaCeilingCents,
   listTqsaSharePercents,
 } from './dailyAllowance';
-import { countNights, type Stay, type StayRates } from './stay';
+import { countNights, type Occupancy, type Stay } from './stay';
+import { getOccupancyOnDate, getRatesOnDate } from './stayChanges';
 
 /** One day's result with the inputs that explain it. All amounts are dollars. */
 export type DayEstimate = {
+  occupancy: Occupancy;
   lodgingRateCents: number;
   mealsRateCents: number;
   sharePercents: number[];
@@ -21,36 +24,37 @@ export type DayEstimate = {
   allowedCents: number;
 };
 
-type DayInput = { dayNumber: number; rates: StayRates; spentCents: number };
+type DayInput = { date: IsoDate; dayNumber: number; spentCents: number };
 
-function isKitchenDay({ tla }: AllowanceRules, stay: Stay, dayNumber: number): boolean {
-  const isFirstOrLastDay = dayNumber === 1 || dayNumber === countNights(stay);
-  return stay.hasKitchen && !(isFirstOrLastDay && tla.hasFullMealsOnFirstAndLastDay);
+function isExemptFromKitchenRule({ tla }: AllowanceRules, stay: Stay, dayNumber: number): boolean {
+  return tla.hasFullMealsOnFirstAndLastDay && (dayNumber === 1 || dayNumber === countNights(stay));
 }
 
 /** Returns null if the stay has no allowance or a per diem rate is missing. */
 export function estimateDay(
   rules: AllowanceRules,
   stay: Stay,
-  { dayNumber, rates, spentCents }: DayInput,
+  { date, dayNumber, spentCents }: DayInput,
 ): DayEstimate | null {
-  const { allowance, occupants, stayType } = stay;
-  const { lodgingRateCents, mealsRateCents } = rates;
+  const { allowance, stayType } = stay;
+  const { lodgingRateCents, mealsRateCents } = getRatesOnDate(stay, date);
   if (allowance === 'none' || lodgingRateCents === null || mealsRateCents === null) return null;
+  const occupancy = getOccupancyOnDate(stay, date);
 
   if (allowance === 'tla') {
-    const isMealsRateHalved = isKitchenDay(rules, stay, dayNumber);
+    const isMealsRateHalved = occupancy.hasKitchen && !isExemptFromKitchenRule(rules, stay, dayNumber);
     const day = {
-      occupants,
+      occupants: occupancy,
       lodgingRateCents,
       mealsRateCents,
       lodgingCostCents: spentCents,
       isMealsRateHalved,
     };
     return {
+      occupancy,
       lodgingRateCents,
       mealsRateCents,
-      sharePercents: listTlaSharePercents(rules, occupants),
+      sharePercents: listTlaSharePercents(rules, occupancy),
       isMealsRateHalved,
       ceilingCents: calculateTlaLodgingCeilingCents(rules, day),
       flatMealsCents: calculateTlaMealsCents(rules, day),
@@ -58,9 +62,10 @@ export function estimateDay(
     };
   }
 
-  const day = { occupants, perDiemCents: lodgingRateCents + mealsRateCents, stayType, dayNumber };
+  const day = { occupants: occupancy, perDiemCents: lodgingRateCents + mealsRateCents, stayType, dayNumber };
   const ceilingCents = calculateTqsaCeilingCents(rules, day);
   return {
+    occupancy,
     lodgingRateCents,
     mealsRateCents,
     sharePercents: listTqsaSharePercents(rules, day),

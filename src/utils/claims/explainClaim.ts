@@ -2,11 +2,11 @@ import type { IsoDate } from '../calendar/isoDate';
 import type { AllowanceRules } from '../content/allowanceSchema';
 import { formatExchangeRate } from '../money/exchangeRate';
 import { formatDollars, formatMoney } from '../money/formatMoney';
-import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
 import type { Claim, ClaimDay } from './buildClaim';
 import { sumPercents } from './dailyAllowance';
-import type { Allowance, Occupants, Stay } from './stay';
+import { describeOccupants } from './describeStay';
+import type { Allowance, Stay } from './stay';
 
 type CalculationLine = { label: string; formula: string; result: string };
 /** The lines that apply to each day from `startDate` to `endDate`. */
@@ -28,14 +28,6 @@ export function findExclusionNote({ stay, checkOutDay }: Claim): string | null {
   return stay.allowance === 'tla' ? `${FLAT_MEALS_NOTE} Only hotel bills go into this claim.` : null;
 }
 
-/** "2 people 12 or over, 1 child under 12" */
-export function describeOccupants({ age12OrOverCount, under12Count }: Occupants): string {
-  const olderText = `${formatCount(age12OrOverCount, 'person', 'people')} 12 or over`;
-  return under12Count === 0
-    ? olderText
-    : `${olderText}, ${formatCount(under12Count, 'child', 'children')} under 12`;
-}
-
 export function explainMethod({ allowance }: Stay): string {
   const description = METHOD_DESCRIPTIONS[allowance];
   return allowance === 'none'
@@ -45,7 +37,7 @@ export function explainMethod({ allowance }: Stay): string {
 
 function listAllowanceLines(
   rules: AllowanceRules,
-  { allowance, occupants, hasKitchen }: Stay,
+  { allowance }: Stay,
   { estimate }: ClaimDay,
 ): CalculationLine[] {
   if (!estimate) return [];
@@ -53,7 +45,7 @@ function listAllowanceLines(
   const shareTerms = estimate.sharePercents.map((percent) => `${percent}%`).join(' + ');
   const shareLine = {
     label: 'Share of the per diem',
-    formula: `${describeOccupants(occupants)}: ${shareTerms}`,
+    formula: `${describeOccupants(estimate.occupancy)}: ${shareTerms}`,
     result: share,
   };
   const lodgingRate = formatDollars(estimate.lodgingRateCents);
@@ -77,7 +69,7 @@ function listAllowanceLines(
     { label: 'Lodging ceiling', formula: `${share} of ${lodgingRate}`, result: ceiling },
     {
       label: 'Flat-rate meals',
-      formula: `${share} of ${mealsRate}${hasKitchen ? kitchenText : ''}`,
+      formula: `${share} of ${mealsRate}${estimate.occupancy.hasKitchen ? kitchenText : ''}`,
       result: formatDollars(estimate.flatMealsCents),
     },
   ];

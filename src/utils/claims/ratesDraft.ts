@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { MAX_EXCHANGE_RATE, MIN_EXCHANGE_RATE } from '../../config/moneyLimits';
-import { formatShortDate } from '../calendar/formatDate';
 import type { IsoDate } from '../calendar/isoDate';
 import { formatExchangeRate, parseExchangeRateMicros } from '../money/exchangeRate';
-import { allowBlank, createAmountSchema, formatAmountField, listFieldErrors } from '../money/fieldSchemas';
-import type { RateChange, Stay, StayRates } from './stay';
+import { allowBlank, createAmountSchema, formatAmountField } from '../money/fieldSchemas';
+import type { RateChange, StayRates } from './stay';
 
 export type RatesDraft = { lodgingRate: string; mealsRate: string; exchangeRate: string };
 type RateChangeDraft = RatesDraft & { startDate: IsoDate };
@@ -40,21 +39,6 @@ export function convertRatesToDraft({
     mealsRate: formatAmountField(mealsRateCents),
     exchangeRate: exchangeRateMicros === null ? '' : formatExchangeRate(exchangeRateMicros),
   };
-}
-
-/** `stay` must not contain the change that `draft` edits. */
-export function validateRateChange(
-  draft: RateChangeDraft,
-  stay: Stay,
-): Partial<Record<keyof RateChangeDraft, string>> {
-  const errors = listFieldErrors<RatesDraft>(ratesSchema, draft);
-  if (draft.startDate <= stay.checkInDate) {
-    return { ...errors, startDate: `Choose a day after check-in, ${formatShortDate(stay.checkInDate)}.` };
-  }
-  if (stay.rateChanges.some(({ startDate }) => startDate === draft.startDate)) {
-    return { ...errors, startDate: 'The rates already change on that day. Edit that change instead.' };
-  }
-  return errors;
 }
 
 export function parseRateChange(draft: RateChangeDraft): RateChange {

@@ -9,8 +9,10 @@ import { joinDetails } from '../text/joinDetails';
 import { listReportedDays, type Claim } from './buildClaim';
 import { buildDayGrid } from './dayGrid';
 import { ALLOWANCE_TERMS, describeClaimAmount, formatClaimTitle, formatDateRange } from './describeClaim';
-import { describeOccupants, explainWholePeriod, listCalculationSteps } from './explainClaim';
+import { describeOccupancy } from './describeStay';
+import { explainWholePeriod, listCalculationSteps } from './explainClaim';
 import { STAY_TYPE_LABELS } from './stay';
+import { getOccupancyOnDate, listChangesWithin } from './stayChanges';
 
 /** Base64 JPEG data by photo path. A photo whose file is gone has no key. */
 type PhotoDataByPath = ReadonlyMap<string, string>;
@@ -42,21 +44,32 @@ function renderText(tagName: string, text: string | null, className = ''): strin
   return text === null ? '' : `<${tagName} class="${className}">${escapeHtml(text)}</${tagName}>`;
 }
 
+/** The occupancy on the first day of `claim`, then each change within it. */
+function listOccupancyTexts(claim: Claim): string[] {
+  const { allowance, occupancyChanges } = claim.stay;
+  if (allowance === 'none') return [];
+  return [
+    describeOccupancy(allowance, getOccupancyOnDate(claim.stay, claim.startDate)),
+    ...listChangesWithin(occupancyChanges, claim).map(
+      (change) => `From ${formatDateWithYear(change.startDate)}: ${describeOccupancy(allowance, change)}`,
+    ),
+  ];
+}
+
 function renderSummary(claim: Claim): string {
-  const { allowance, stayType, checkInDate, checkOutDate, occupants, hasKitchen } = claim.stay;
+  const { allowance, stayType, checkInDate, checkOutDate } = claim.stay;
   const { amount, caption, euroNote } = describeClaimAmount(claim);
   const periodText = `${formatDateWithYear(claim.startDate)} to ${formatDateWithYear(claim.endDate)}`;
   const stayText = joinDetails([
     STAY_TYPE_LABELS[stayType],
     `Check-in ${formatDateWithYear(checkInDate)}`,
     checkOutDate && `Check-out ${formatDateWithYear(checkOutDate)}`,
-    allowance !== 'none' && describeOccupants(occupants),
-    allowance === 'tla' && (hasKitchen ? 'Kitchen' : 'No kitchen'),
   ]);
   return [
     renderText('h1', formatClaimTitle(claim)),
     renderText('p', joinDetails([ALLOWANCE_TERMS[allowance].fullName, periodText])),
     renderText('p', stayText),
+    ...listOccupancyTexts(claim).map((text) => renderText('p', text)),
     renderText('p', `Name: ${'_'.repeat(48)}`, 'name'),
     renderText('p', `${amount} ${caption}`, 'amount'),
     renderText('p', euroNote),

@@ -7,6 +7,12 @@ export type StayType = 'arrival' | 'departure';
 /** Includes the sponsor. */
 export type Occupants = { age12OrOverCount: number; under12Count: number };
 
+/** The people and the kitchen on one night. */
+export type Occupancy = Occupants & { hasKitchen: boolean };
+
+/** The occupancy from the night of `startDate` on. */
+export type OccupancyChange = Occupancy & { startDate: IsoDate };
+
 /** Each value is null until the user enters it. Per diem rates are in dollars. */
 export type StayRates = {
   lodgingRateCents: number | null;
@@ -31,8 +37,11 @@ export type Stay = {
   checkOutDate: IsoDate | null;
   /** The number of days approved, including extensions. */
   dayLimit: number;
+  /** With `hasKitchen`, the occupancy on `checkInDate`. */
   occupants: Occupants;
   hasKitchen: boolean;
+  /** In ascending order of `startDate`. */
+  occupancyChanges: OccupancyChange[];
   /** The rates on `checkInDate`. */
   rates: StayRates;
   /** In ascending order of `startDate`. */
@@ -77,27 +86,10 @@ export function findOverlappingStay(stay: Stay, stays: readonly Stay[]): Stay | 
   );
 }
 
-export function getRatesOnDate(stay: Stay, date: IsoDate): StayRates {
-  let { rates } = stay;
-  for (const change of stay.rateChanges) {
-    if (change.startDate > date) break;
-    rates = {
-      lodgingRateCents: change.lodgingRateCents ?? rates.lodgingRateCents,
-      mealsRateCents: change.mealsRateCents ?? rates.mealsRateCents,
-      exchangeRateMicros: change.exchangeRateMicros ?? rates.exchangeRateMicros,
-    };
-  }
-  return rates;
-}
-
 /** Returns the latest stay that has begun, unless it has checked out. `stays` lists the earliest first. */
 export function findRunningStay(stays: readonly Stay[], today: IsoDate): Stay | undefined {
   const stay = stays.findLast(({ checkInDate }) => checkInDate <= today);
   return stay && getDayNumber(stay, today) <= Math.min(countNights(stay), MAX_NIGHT_COUNT) ? stay : undefined;
-}
-
-export function removeRateChange(stay: Stay, startDate: IsoDate): Stay {
-  return { ...stay, rateChanges: stay.rateChanges.filter((change) => change.startDate !== startDate) };
 }
 
 /** Returns the filings of `stay` with day numbers that count from `checkInDate`, so that each keeps its dates. */

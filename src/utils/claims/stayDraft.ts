@@ -46,6 +46,7 @@ export function createDefaultStay(
     dayLimit: getDefaultDayLimit(rules, { allowance, stayType }),
     occupants: { age12OrOverCount: 1, under12Count: 0 },
     hasKitchen: false,
+    occupancyChanges: [],
     rates: { lodgingRateCents: null, mealsRateCents: null, exchangeRateMicros: null },
     rateChanges: [],
     filings: [],
@@ -84,10 +85,19 @@ export function parseStayDraft(draft: StayDraft): Stay {
     dayLimit: v.parse(nightCountSchema, draft.dayLimit),
     occupants: { age12OrOverCount: draft.age12OrOverCount, under12Count: draft.under12Count },
     hasKitchen,
+    occupancyChanges: draft.occupancyChanges,
     rates: v.parse(ratesSchema, getVisibleRates(draft)),
     rateChanges,
     filings,
   };
+}
+
+/** Returns the date of a change that would override the values at check-in once check-in has moved. */
+function findOverridingChangeDate(stay: Stay, stays: readonly Stay[]): IsoDate | undefined {
+  if (stays.find(({ id }) => id === stay.id)?.checkInDate === stay.checkInDate) return undefined;
+  // Without an allowance, occupancy changes are hidden and have no effect.
+  const changes = [...stay.rateChanges, ...(stay.allowance === 'none' ? [] : stay.occupancyChanges)];
+  return changes.find(({ startDate }) => startDate <= stay.checkInDate)?.startDate;
 }
 
 function validateDates(stay: Stay, stays: readonly Stay[]): StayErrors {
@@ -97,6 +107,12 @@ function validateDates(stay: Stay, stays: readonly Stay[]): StayErrors {
   if (stay.checkOutDate !== null && nightCount > MAX_NIGHT_COUNT) {
     return {
       checkOutDate: `A stay can have up to ${MAX_NIGHT_COUNT} nights. Add a second stay for the rest.`,
+    };
+  }
+  const changeDate = findOverridingChangeDate(stay, stays);
+  if (changeDate !== undefined) {
+    return {
+      checkInDate: `The rates or people change on ${formatShortDate(changeDate)}. Choose an earlier day, or delete that change first.`,
     };
   }
   const otherStay = findOverlappingStay(stay, stays);

@@ -6,7 +6,7 @@ import { formatCount } from '../text/formatCount';
 import { ALLOWANCE_TERMS } from './describeClaim';
 import { estimateDay } from './estimateDay';
 import type { Notice } from './notice';
-import { countCoveredDays, countNights, getDayDate, getDayNumber, getRatesOnDate, type Stay } from './stay';
+import { countCoveredDays, countNights, getDayDate, getDayNumber, type Stay } from './stay';
 
 const APPROVING_OFFICES = { tla: 'the Housing Office', tqsa: 'your HR office' };
 
@@ -37,7 +37,7 @@ function findAllowanceEnd(rules: AllowanceRules, stay: Stay): AllowanceChange | 
 
 function createCeilingDrop(rules: AllowanceRules, stay: Stay, dayNumber: number): AllowanceChange {
   const date = getDayDate(stay, dayNumber);
-  const estimate = estimateDay(rules, stay, { dayNumber, rates: getRatesOnDate(stay, date), spentCents: 0 });
+  const estimate = estimateDay(rules, stay, { date, dayNumber, spentCents: 0 });
   const changeText = estimate
     ? `it’s an estimated ${formatDollars(estimate.ceilingCents)} a day`
     : 'you can claim less each day';

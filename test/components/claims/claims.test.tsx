@@ -89,6 +89,73 @@ describe('a stay', () => {
   });
 });
 
+describe('the people in a stay', () => {
+  const LATE_ARRIVAL_STAY = {
+    occupants: { age12OrOverCount: 1, under12Count: 0 },
+    occupancyChanges: [{ startDate: '2027-06-20', age12OrOverCount: 2, under12Count: 0, hasKitchen: false }],
+  };
+
+  function listOccupancyChanges() {
+    return listStays(dependencies.database)[0].occupancyChanges;
+  }
+
+  test('change the estimate from the night on which someone arrives', async () => {
+    await openRoute('/stays');
+
+    await pressButton(/Someone arrives or leaves/);
+    await pickValue('From the night of', '2027-06-20');
+    await pressButton('Under 12: one more');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /TLA claim 1/ })).toHaveTextContent(/\$2,625\.00/);
+  });
+
+  test('can be corrected at check-in', async () => {
+    await openRoute('/stays');
+
+    await pressButton(/People at check-in/);
+    await pressButton('Under 12: one more');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /TLA claim 1/ })).toHaveTextContent(/\$2,750\.00/);
+  });
+
+  test('keep one change when its date is edited', async () => {
+    await openRoute('/stays', { stay: LATE_ARRIVAL_STAY });
+
+    await pressButton(/People from Jun 20/);
+    await pickValue('From the night of', '2027-06-22');
+    await pressButton('Save');
+
+    expect(listOccupancyChanges()).toMatchObject([{ startDate: '2027-06-22', age12OrOverCount: 2 }]);
+  });
+
+  test('lose a deleted change', async () => {
+    await openRoute('/stays', { stay: LATE_ARRIVAL_STAY });
+
+    await pressButton(/People from Jun 20/);
+    await pressButton('Delete change');
+
+    expect(listOccupancyChanges()).toEqual([]);
+  });
+
+  test('regain a deleted change on Undo', async () => {
+    await openRoute('/stays', { stay: LATE_ARRIVAL_STAY });
+
+    await pressButton(/People from Jun 20/);
+    await pressButton('Delete change');
+    await pressButton('Undo');
+
+    expect(listOccupancyChanges()).toEqual(LATE_ARRIVAL_STAY.occupancyChanges);
+  });
+
+  test('are not called one person in a claim during which a second arrives', async () => {
+    await openRoute(FIRST_CLAIM_ROUTE, { stay: LATE_ARRIVAL_STAY });
+
+    expect(screen.getByText('estimated claim')).toBeOnTheScreen();
+  });
+});
+
 describe('a claim', () => {
   test('says that meal receipts do not raise TLA', async () => {
     await openRoute(FIRST_CLAIM_ROUTE);

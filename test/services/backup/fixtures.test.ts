@@ -77,6 +77,17 @@ test.each(FIXTURE_NAMES.filter((name) => name.endsWith('.zip')))('restores %s', 
   ).toHaveLength(3);
 });
 
+test.each([
+  ['schema-7-format-1.zip', []],
+  ['schema-8-format-1.zip', [{ startDate: '2027-06-29', age12OrOverCount: 2, under12Count: 2, hasKitchen: true }]],
+])('restores the occupancy changes of %s', async (fileName, expected) => {
+  const phone = await createEmptyPhone();
+
+  await restoreBytes(phone, readFixture(fileName));
+
+  expect(listStays(phone.database)[0].occupancyChanges).toEqual(expected);
+});
+
 test('migrates a backup of the first schema', async () => {
   const phone = await createEmptyPhone();
   const fileBytes = editBackup(readFixture('schema-7-format-1.zip'), ({ manifest }) =>

@@ -66,6 +66,45 @@ describe('TQSA', () => {
   });
 });
 
+describe('an occupancy change', () => {
+  const ONE_ADULT = { age12OrOverCount: 1, under12Count: 0 };
+  const FAMILY_OF_FOUR = { age12OrOverCount: 2, under12Count: 2, hasKitchen: false };
+
+  test('raises TLA from the night on which the family arrives', () => {
+    const stay = { occupants: ONE_ADULT, occupancyChanges: [{ ...FAMILY_OF_FOUR, startDate: '2027-06-19' }] };
+
+    // 4 × ($130 + $65) + 6 × ($150 + $150)
+    expect(buildTestClaim({ stay, receipts: [createHotelBill()] }).estimate.dayByDayCents).toBe(258_000);
+  });
+
+  test('lasts until the next one', () => {
+    const occupancyChanges = [
+      { ...FAMILY_OF_FOUR, startDate: '2027-06-16' },
+      { ...ONE_ADULT, hasKitchen: false, startDate: '2027-06-18' },
+    ];
+
+    const { days } = buildTestClaim({ stay: { occupancyChanges, checkOutDate: '2027-06-19' } });
+
+    expect(days.map(({ estimate }) => estimate.ceilingCents)).toEqual([20_000, 30_000, 30_000, 13_000]);
+  });
+
+  test('halves TLA meals from the night with a kitchen', () => {
+    const occupancyChanges = [{ ...FAMILY_OF_FOUR, hasKitchen: true, startDate: '2027-06-17' }];
+
+    const { days } = buildTestClaim({ stay: { occupancyChanges, checkOutDate: '2027-06-19' } });
+
+    expect(days.map(({ estimate }) => estimate.flatMealsCents)).toEqual([10_000, 10_000, 7500, 15_000]);
+  });
+
+  test('does not restart the TQSA tiers', () => {
+    const occupancyChanges = [{ ...FAMILY_OF_FOUR, startDate: '2027-07-10' }];
+
+    const { days } = buildTestClaim({ stay: { ...TQSA_STAY, occupancyChanges }, claimNumber: 2 });
+
+    expect(days[0]).toMatchObject({ date: '2027-07-15', estimate: { sharePercents: [65, 45, 35, 35] } });
+  });
+});
+
 describe('euros', () => {
   const receipts = [createReceipt({ currency: 'EUR', amountCents: 5000 })];
 

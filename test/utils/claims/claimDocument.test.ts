@@ -41,6 +41,37 @@ test('explains a night above the ceiling', () => {
   expect(explainDay('tla', days[0])).toBe('$320.00 lodging, capped at $200.00 + $100.00 meals');
 });
 
+describe('a child who arrives on night 15', () => {
+  const stay = {
+    occupancyChanges: [{ startDate: '2027-06-29', age12OrOverCount: 2, under12Count: 1, hasKitchen: false }],
+  };
+
+  test('starts a new step of the calculation', () => {
+    const steps = listCalculationSteps(rules, buildTestClaim({ stay, claimNumber: 2 }));
+
+    expect(steps.map(({ startDate, lines }) => [startDate, lines[0].formula])).toEqual([
+      ['2027-06-25', '2 people 12 or over: 100%'],
+      ['2027-06-29', '2 people 12 or over, 1 child under 12: 100% + 25%'],
+    ]);
+  });
+
+  test('is printed with the date in the summary of that claim', () => {
+    expect(renderClaimHtml(rules, buildTestClaim({ stay, claimNumber: 2 }), new Map())).toContain(
+      'From Jun 29, 2027: 2 people 12 or over, 1 child under 12 · No kitchen',
+    );
+  });
+
+  test('is not printed in an earlier claim', () => {
+    expect(renderClaimHtml(rules, buildTestClaim({ stay }), new Map())).not.toContain('under 12');
+  });
+
+  test('is printed without the date in the summary of a later claim', () => {
+    expect(renderClaimHtml(rules, buildTestClaim({ stay, claimNumber: 3 }), new Map())).toContain(
+      '>2 people 12 or over, 1 child under 12 · No kitchen<',
+    );
+  });
+});
+
 test('prints a note exactly as typed', () => {
   const claim = buildTestClaim({ receipts: [createHotelBill({ note: 'Müller & Söhne <Verwaltung> $&' })] });
 

@@ -1,6 +1,5 @@
 import { createStay } from '../../../dev/samples/support/moneyRecords';
 import { describeCheckOut } from '../../../src/utils/claims/describeStay';
-import { validateRateChange } from '../../../src/utils/claims/ratesDraft';
 import {
   convertStayToDraft,
   createDefaultStay,
@@ -27,6 +26,7 @@ test.each([
 test('changes nothing when a stay is reopened and saved', () => {
   const stay = createStay({
     rates: RATES_WITH_EXCHANGE_RATE,
+    occupancyChanges: [{ startDate: '2027-06-20', age12OrOverCount: 1, under12Count: 0, hasKitchen: true }],
     filings: [{ firstDayNumber: 1, dayCount: 10, status: 'paid' }],
   });
 
@@ -61,15 +61,23 @@ test('ignores the hidden per diem fields of a stay without an allowance', () => 
   expect(validateDraft({ allowance: 'none', lodgingRate: 'abc' })).toEqual({});
 });
 
-test('rejects a second rate change on the same date', () => {
-  const stay = createStay({ rateChanges: [{ ...NO_RATES, startDate: '2027-07-01' }] });
+test.each([
+  ['rate', { rateChanges: [{ ...NO_RATES, startDate: '2027-06-20' }] }],
+  ['occupancy', { occupancyChanges: [{ startDate: '2027-06-20', age12OrOverCount: 1, under12Count: 0 }] }],
+])('rejects moving check-in onto a change of %s, which would override the values at check-in', (_kind, changes) => {
+  const stay = createStay(changes);
 
-  const errors = validateRateChange(
-    { startDate: '2027-07-01', lodgingRate: '210', mealsRate: '', exchangeRate: '' },
-    stay,
-  );
+  const errors = validateStayDraft({ ...convertStayToDraft(stay), checkInDate: '2027-06-20' }, [stay]);
 
-  expect(errors).toEqual({ startDate: 'The rates already change on that day. Edit that change instead.' });
+  expect(errors).toEqual({
+    checkInDate: 'The rates or people change on Jun 20. Choose an earlier day, or delete that change first.',
+  });
+});
+
+test('accepts an extension of a stored stay that has a change before its check-in', () => {
+  const stay = createStay({ rateChanges: [{ ...NO_RATES, startDate: '2027-06-10' }] });
+
+  expect(validateStayDraft({ ...convertStayToDraft(stay), dayLimit: '45' }, [stay])).toEqual({});
 });
 
 test.each([
