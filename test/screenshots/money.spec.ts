@@ -46,6 +46,20 @@ test('money: a receipt with photos', async ({ page }) => {
   await captureScreen(page, 'money-receipt-form-overlap', FULL_LENGTH);
 });
 
+test('money: a receipt that the system interrupted', async ({ page }) => {
+  await openPreview(page, '/money?section=receipts', { samples: ['seedArrivedCivilian'] });
+  await clickButton(page, 'Add a receipt');
+  await page.getByLabel('Amount').fill('42,50');
+  await clickButton(page, 'Take photo');
+  await findControl(page, 'button', 'View photo 1').waitFor();
+  await page.evaluate(() => (globalThis.fakes.photoPicker.pickPhoto = () => new Promise(() => {})));
+  await clickButton(page, 'Take photo');
+  await page.evaluate(() => globalThis.fakes.appLifecycle.setForeground(false));
+  await page.goto('/');
+  await page.getByText('No new photo came through.').waitFor();
+  await captureScreen(page, 'money-receipt-form-resumed', FULL_LENGTH);
+});
+
 test('money: export states', async ({ page }) => {
   await openPreview(page, '/money?section=receipts', { samples: ['seedArrivedCivilian', 'seedTqsaStay'] });
   await page.evaluate(() => (globalThis.fakes.fileStore.isDiskFull = true));

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -82,6 +83,9 @@ export function PhotoField({
           message="Choose a photo instead, or save without one."
           action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
         />
+      )}
+      {pickPhotoMutation.data === 'unavailable' && (
+        <Banner icon={ImageOff} title="No new photo came through." message="Take or choose it again." />
       )}
     </Field>
   );

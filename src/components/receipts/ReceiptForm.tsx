@@ -1,9 +1,11 @@
+import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { MAX_ENTRIES_PER_DAY } from '../../config/moneyLimits';
 import { useDependencies } from '../../services/dependencies';
+import type { InterruptedReceipt } from '../../services/receipts/interruptedReceiptPreference';
 import {
   useDeleteReceiptMutation,
   useReceiptsQuery,
@@ -11,6 +13,7 @@ import {
   useSaveReceiptMutation,
 } from '../../services/receipts/receiptQueries';
 import { usePickPhotoMutation } from '../../services/receipts/usePickPhotoMutation';
+import { useReceiptDraftPersistence } from '../../services/receipts/useReceiptDraftPersistence';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
 import { listFieldErrors } from '../../utils/money/fieldSchemas';
 import { describeLodgingOverlap, describeNights } from '../../utils/receipts/describeReceipt';
@@ -28,16 +31,17 @@ import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
 import { KIND_APPEARANCE } from './kindAppearance';
 import { PhotoField } from './PhotoField';
 
-/** Edits `receipt`, or adds one if it is omitted. */
-export function ReceiptForm({
-  receipt,
-  initialValues,
-}: {
+type ReceiptFormProps = {
+  /** Omitted for a new receipt. */
   receipt?: Receipt;
   initialValues: ReceiptDraft;
-}): ReactNode {
+  /** Set if the form resumes one that the system closed. `initialValues` are then unsaved. */
+  interruptedReceipt?: InterruptedReceipt;
+};
+
+export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: ReceiptFormProps): ReactNode {
   const { randomSource } = useDependencies();
-  const [receiptId] = useState(() => receipt?.id ?? randomSource.createUuid());
+  const [receiptId] = useState(() => receipt?.id ?? interruptedReceipt?.receiptId ?? randomSource.createUuid());
   const otherReceipts = useReceiptsQuery().filter(({ id }) => id !== receiptId);
   const saveReceiptMutation = useSaveReceiptMutation();
   const pickPhotoMutation = usePickPhotoMutation();
@@ -67,11 +71,24 @@ export function ReceiptForm({
     restoreMutation: useRestoreReceiptMutation(),
     onDeleted: form.finishForm,
   });
+
+  const isDirty = form.isDirty || interruptedReceipt !== undefined;
+  useReceiptDraftPersistence({ receiptId, draft: form.values, hasUnsavedChanges: isDirty && !form.isFinished });
+  const recoverPhoto = useEffectEvent(() =>
+    pickPhotoMutation.mutate({
+      source: 'interruptedPick',
+      onPicked: (photoPath) => form.updateValues({ photoPaths: [...initialValues.photoPaths, photoPath] }),
+    }),
+  );
+  useEffect(() => {
+    if (interruptedReceipt?.isPhotoPending) recoverPhoto();
+  }, [interruptedReceipt]);
+
   const isLodging = form.values.kind === 'lodging';
   const overlapText = describeLodgingOverlap(form.values, otherReceipts);
   return (
     <FormSheet
-      form={form}
+      form={{ ...form, isDirty }}
       title={receipt ? 'Edit receipt' : 'New receipt'}
       headerActions={
         receipt && (
@@ -84,10 +101,13 @@ export function ReceiptForm({
         )
       }
     >
+      {interruptedReceipt && (
+        <Banner icon={Info} tone="primary" title="Not saved yet." message="The app closed, so we kept what you entered." />
+      )}
       <AmountFields
         amountProps={form.getControlProps('amount')}
         currencyProps={form.getControlProps('currency')}
-        autoFocus={!receipt}
+        autoFocus={!receipt && !interruptedReceipt}
       />
       <TileChoiceField
         label="What for?"

@@ -2,6 +2,8 @@ import type { Receipt } from '../../utils/receipts/receipt';
 import type { Dependencies } from '../dependencies';
 import type { FilePath, FileStore } from '../device/fileStore';
 import type { RandomSource } from '../device/randomSource';
+import { readPreference } from '../preferences/preferenceRepository';
+import { interruptedReceiptPreference } from './interruptedReceiptPreference';
 import { listPhotoPaths } from './receiptRepository';
 
 const PHOTO_DIRECTORY_NAME = 'receipt-photos';
@@ -25,12 +27,13 @@ export function hasMissingPhoto(fileStore: FileStore, { photoPaths }: Receipt): 
   return photoPaths.some((photoPath) => !hasPhotoFile(fileStore, photoPath));
 }
 
-/** Deletes each photo that no row refers to. The photos of an open form have no row yet. */
+/** Deletes each photo that belongs to no saved or interrupted receipt, which includes those of an open form. */
 export function deleteOrphanPhotos({
   database,
   fileStore,
 }: Pick<Dependencies, 'database' | 'fileStore'>): void {
-  const referencedPaths = new Set(listPhotoPaths(database).map(getPhotoFilePath));
+  const draftPhotoPaths = readPreference(database, interruptedReceiptPreference)?.draft.photoPaths ?? [];
+  const referencedPaths = new Set([...listPhotoPaths(database), ...draftPhotoPaths].map(getPhotoFilePath));
   for (const fileName of fileStore.listFileNames(PHOTO_DIRECTORY)) {
     const path: FilePath = `${PHOTO_DIRECTORY}/${fileName}`;
     if (!referencedPaths.has(path)) fileStore.deleteFile(path);

@@ -1,20 +1,23 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDependencies } from '../dependencies';
-import type { PhotoSource, PickPhotoResult } from '../device/photoPicker';
+import type { PhotoSource, PickPhotoResult, RecoverPhotoResult } from '../device/photoPicker';
 import { runCleanup } from '../storage/runCleanup';
 import { createPhotoPath, deleteOrphanPhotos, getPhotoFilePath } from './photoStorage';
 
-type PickPhotoRequest = { source: PhotoSource; onPicked: (photoPath: string) => void };
+/** The source `interruptedPick` recovers the photo of a pick during which the system closed the form. */
+type PickPhotoRequest = { source: PhotoSource | 'interruptedPick'; onPicked: (photoPath: string) => void };
 
-export type PickPhotoMutation = UseMutationResult<PickPhotoResult, Error, PickPhotoRequest>;
+export type PickPhotoMutation = UseMutationResult<PickPhotoResult | RecoverPhotoResult, Error, PickPhotoRequest>;
+
+export const pickPhotoMutationKey = ['pickPhoto'];
 
 // A tapped reminder can lead to a second form on top of the first, whose photos have no row yet.
 let openFormCount = 0;
 
 /**
- * Stores a picked photo and passes its path to `onPicked`. When the last open form unmounts, every photo without a
- * row is deleted: those that it discarded or removed, and those of a form that the system closed earlier.
+ * Stores a picked photo and passes its path to `onPicked`. When the last open form unmounts, every orphan photo is
+ * deleted: those that it discarded or removed, and those that a crash left behind.
  */
 export function usePickPhotoMutation(): PickPhotoMutation {
   const { database, fileStore, photoPicker, randomSource } = useDependencies();
@@ -31,10 +34,15 @@ export function usePickPhotoMutation(): PickPhotoMutation {
   }, [database, fileStore]);
 
   return useMutation({
+    mutationKey: pickPhotoMutationKey,
     async mutationFn({ source, onPicked }: PickPhotoRequest) {
       const photoPath = createPhotoPath(randomSource);
-      const result = await photoPicker.pickPhoto(source, getPhotoFilePath(photoPath));
-      if (!isMountedRef.current) fileStore.deleteFile(getPhotoFilePath(photoPath));
+      const outputPath = getPhotoFilePath(photoPath);
+      const result =
+        source === 'interruptedPick'
+          ? await photoPicker.recoverPhoto(outputPath)
+          : await photoPicker.pickPhoto(source, outputPath);
+      if (!isMountedRef.current) fileStore.deleteFile(outputPath);
       else if (result === 'saved') onPicked(photoPath);
       return result;
     },

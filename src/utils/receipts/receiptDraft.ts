@@ -1,14 +1,22 @@
 import * as v from 'valibot';
-import type { IsoDate } from '../calendar/isoDate';
+import { isoDateSchema, type IsoDate } from '../calendar/isoDate';
 import type { ClockTime } from '../calendar/wallClock';
 import { CURRENCIES } from '../money/currency';
 import { createAmountSchema, formatAmountField, nightCountSchema, noteSchema } from '../money/fieldSchemas';
 import { RECEIPT_KINDS, type Receipt, type ReceiptKind } from './receipt';
 
-export type ReceiptDraft = Omit<Receipt, 'id' | 'amountCents' | 'nightCount'> & {
-  amount: string;
-  nightCount: string;
-};
+/** The values of the receipt form. Its text fields can hold any text. */
+export const receiptDraftSchema = v.object({
+  amount: v.string(),
+  currency: v.picklist(CURRENCIES),
+  kind: v.picklist(RECEIPT_KINDS),
+  date: isoDateSchema,
+  nightCount: v.string(),
+  note: v.string(),
+  photoPaths: v.array(v.string()),
+});
+
+export type ReceiptDraft = v.InferOutput<typeof receiptDraftSchema>;
 
 /** The meal that a receipt logged at `time` is most likely for. */
 export function getDefaultKind(time: ClockTime): ReceiptKind {
@@ -51,13 +59,10 @@ const singleNightSchema = v.pipe(
 export function createReceiptSchema(draft: ReceiptDraft): v.GenericSchema<ReceiptDraft, Omit<Receipt, 'id'>> {
   return v.pipe(
     v.object({
+      ...receiptDraftSchema.entries,
       amount: createAmountSchema(draft.currency),
-      currency: v.picklist(CURRENCIES),
-      kind: v.picklist(RECEIPT_KINDS),
-      date: v.string(),
       nightCount: draft.kind === 'lodging' ? nightCountSchema : singleNightSchema,
       note: noteSchema,
-      photoPaths: v.array(v.string()),
     }),
     v.transform(({ amount, ...fields }) => ({ ...fields, amountCents: amount })),
   );
