@@ -20,7 +20,7 @@ tla:
   notes:
     - Only command-sponsored family members count. Pet fees aren’t paid back, so leave them out of the bill you log.
     - If base lodging had a room and you stayed off base anyway, you get no more than the on-base price.
-    - The estimate counts the same people every day. If someone arrives later or leaves early, those days pay less.
+    - The estimate counts nights from the first check-in, even if someone arrives later. Confirm that with the Housing Office.
     - Staying alone? Ask Finance to confirm the share for one person, which may have gone up.
     - The local night limits come from notices of about 2020. Confirm yours with the Housing Office.
   sourceIds: [af-tla, navy-2, ka-hype26, kmc-42, dtmo-tlafaq, tla-2011, tla-calc, local-tla]
@@ -46,7 +46,7 @@ tqsa:
   notes:
     - You get back what you spent, up to the ceiling. The unspent part isn’t paid out.
     - Ask your HR office which groceries count. Expect it to refuse alcohol, non-food items and pet fees.
-    - The estimate counts the same people every day. If someone arrives later or leaves early, those days pay less.
+    - The estimate counts days from the first check-in, so the ceiling drops on the same day for someone who arrives later. Confirm that with HR.
     - The percentages come from older guidance. Confirm them with HR, above all for a departure stay of more than 30 days.
   sourceIds: [tqsa-in, tqsa-out, usc5, tqsa-form, dodea-tqsa, dssr120]
 
