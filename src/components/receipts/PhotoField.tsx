@@ -35,11 +35,11 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const { linkOpener } = useDependencies();
   const isFull = photoPaths.length >= MAX_PHOTOS_PER_RECEIPT;
-  const pendingSource = pickPhotoMutation.isPending ? pickPhotoMutation.variables.source : null;
+  const pendingSource = pickPhotoMutation.isPending ? pickPhotoMutation.variables : null;
 
   function pickPhoto(source: PhotoSource): void {
     Keyboard.dismiss();
-    pickPhotoMutation.mutate({ source, onPicked: (photoPath) => onChange([...photoPaths, photoPath]) });
+    pickPhotoMutation.mutate(source);
   }
 
   return (
@@ -76,7 +76,7 @@ export function PhotoField({
           ))}
         </View>
       )}
-      {pickPhotoMutation.data === 'denied' && (
+      {pickPhotoMutation.data?.status === 'denied' && (
         <Banner
           icon={CameraOff}
           title="The camera is off for this app."
@@ -84,7 +84,7 @@ export function PhotoField({
           action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
         />
       )}
-      {pickPhotoMutation.data === 'unavailable' && (
+      {pickPhotoMutation.data?.status === 'unavailable' && (
         <Banner icon={ImageOff} title="No new photo came through." message="Take or choose it again." />
       )}
     </Field>

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { MAX_ENTRIES_PER_DAY } from '../../config/moneyLimits';
 import { useDependencies } from '../../services/dependencies';
@@ -44,7 +44,6 @@ export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: Rece
   const [receiptId] = useState(() => receipt?.id ?? interruptedReceipt?.receiptId ?? randomSource.createUuid());
   const otherReceipts = useReceiptsQuery().filter(({ id }) => id !== receiptId);
   const saveReceiptMutation = useSaveReceiptMutation();
-  const pickPhotoMutation = usePickPhotoMutation();
 
   async function saveDraft(draft: ReceiptDraft): Promise<FormErrors<ReceiptDraft> | void> {
     if (pickPhotoMutation.isPending)
@@ -74,15 +73,13 @@ export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: Rece
 
   const isDirty = form.isDirty || interruptedReceipt !== undefined;
   useReceiptDraftPersistence({ receiptId, draft: form.values, hasUnsavedChanges: isDirty && !form.isFinished });
-  const recoverPhoto = useEffectEvent(() =>
-    pickPhotoMutation.mutate({
-      source: 'interruptedPick',
-      onPicked: (photoPath) => form.updateValues({ photoPaths: [...initialValues.photoPaths, photoPath] }),
-    }),
+  const pickPhotoMutation = usePickPhotoMutation((photoPath) =>
+    form.updateValues({ photoPaths: [...form.values.photoPaths, photoPath] }),
   );
+  const { mutate: pickPhoto } = pickPhotoMutation;
   useEffect(() => {
-    if (interruptedReceipt?.isPhotoPending) recoverPhoto();
-  }, [interruptedReceipt]);
+    if (interruptedReceipt?.isPhotoPending) pickPhoto('interruptedPick');
+  }, [interruptedReceipt, pickPhoto]);
 
   const isLodging = form.values.kind === 'lodging';
   const overlapText = describeLodgingOverlap(form.values, otherReceipts);

@@ -5,10 +5,11 @@ import type { PhotoSource, PickPhotoResult, RecoverPhotoResult } from '../device
 import { runCleanup } from '../storage/runCleanup';
 import { createPhotoPath, deleteOrphanPhotos, getPhotoFilePath } from './photoStorage';
 
-/** The source `interruptedPick` recovers the photo of a pick during which the system closed the form. */
-type PickPhotoRequest = { source: PhotoSource | 'interruptedPick'; onPicked: (photoPath: string) => void };
+/** `interruptedPick` recovers the photo of a pick during which the system closed the form. */
+type PickSource = PhotoSource | 'interruptedPick';
+type PickOutcome = { status: PickPhotoResult | RecoverPhotoResult; photoPath: string };
 
-export type PickPhotoMutation = UseMutationResult<PickPhotoResult | RecoverPhotoResult, Error, PickPhotoRequest>;
+export type PickPhotoMutation = UseMutationResult<PickOutcome, Error, PickSource>;
 
 export const pickPhotoMutationKey = ['pickPhoto'];
 
@@ -19,7 +20,7 @@ let openFormCount = 0;
  * Stores a picked photo and passes its path to `onPicked`. When the last open form unmounts, every orphan photo is
  * deleted: those that it discarded or removed, and those that a crash left behind.
  */
-export function usePickPhotoMutation(): PickPhotoMutation {
+export function usePickPhotoMutation(onPicked: (photoPath: string) => void): PickPhotoMutation {
   const { database, fileStore, photoPicker, randomSource } = useDependencies();
   const isMountedRef = useRef(false);
 
@@ -35,16 +36,18 @@ export function usePickPhotoMutation(): PickPhotoMutation {
 
   return useMutation({
     mutationKey: pickPhotoMutationKey,
-    async mutationFn({ source, onPicked }: PickPhotoRequest) {
+    async mutationFn(source: PickSource) {
       const photoPath = createPhotoPath(randomSource);
       const outputPath = getPhotoFilePath(photoPath);
-      const result =
+      const status =
         source === 'interruptedPick'
           ? await photoPicker.recoverPhoto(outputPath)
           : await photoPicker.pickPhoto(source, outputPath);
-      if (!isMountedRef.current) fileStore.deleteFile(outputPath);
-      else if (result === 'saved') onPicked(photoPath);
-      return result;
+      return { status, photoPath };
+    },
+    onSuccess({ status, photoPath }) {
+      if (!isMountedRef.current) fileStore.deleteFile(getPhotoFilePath(photoPath));
+      else if (status === 'saved') onPicked(photoPath);
     },
   });
 }

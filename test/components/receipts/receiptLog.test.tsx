@@ -4,6 +4,7 @@ import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
 import {
+  advanceTime,
   createTestDependencies,
   enterText,
   pickValue,
@@ -125,6 +126,21 @@ describe('photos', () => {
     await pressButton('Save');
 
     expect(listReceipts(dependencies.database)).toEqual([]);
+  });
+
+  test('does not bring back a photo that was removed while another was being processed', async () => {
+    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+    let resolvePick;
+    dependencies.photoPicker.pickPhoto = () => new Promise((resolve) => (resolvePick = resolve));
+    await pressButton(/Dinner/);
+    await pressButton('Take photo');
+
+    await pressButton(/Remove it/);
+    resolvePick('saved');
+    await advanceTime();
+    await pressButton('Save');
+
+    expect(listPhotoPaths(dependencies.database)).toEqual([expect.not.stringContaining('gone')]);
   });
 
   test('offers no sixth photo', async () => {
