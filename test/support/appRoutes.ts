@@ -20,6 +20,7 @@ const PATH_PARAMETERS = {
 /** For a route that needs a query string, or shows another screen for each one. */
 const QUERIES_BY_PATH = {
   '/explore': ['section=map', 'section=directory', 'section=events'],
+  '/forms/occupancy-change': ['stayId=sample-stay'],
   '/forms/rate-change': ['stayId=sample-stay'],
   '/money': ['section=budget', 'section=receipts'],
 };

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import type { Claim } from '../../utils/claims/buildClaim';
-import { describeClaimAmount } from '../../utils/claims/describeClaim';
-import { countOccupants } from '../../utils/claims/stay';
+import { describeClaimAmount, isEstimateForOnePerson } from '../../utils/claims/describeClaim';
 import { AppText } from '../ui/AppText';
 import { ClaimStatusBadge } from './ClaimStatusBadge';
 
@@ -11,7 +10,6 @@ type ClaimHeadlineProps = { claim: Claim; label: string; trailing?: ReactNode };
 
 export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): ReactNode {
   const { amount, caption, euroNote } = describeClaimAmount(claim);
-  const isForOnePerson = claim.estimate !== null && countOccupants(claim.stay.occupants) === 1;
   return (
     <View>
       <View style={[styles.row, styles.labelRow]}>
@@ -26,7 +24,7 @@ export function ClaimHeadline({ claim, label, trailing }: ClaimHeadlineProps): R
             {amount}
           </AppText>
           <AppText variant="secondary" color="textMuted">
-            {isForOnePerson ? `${caption} for one person` : caption}
+            {isEstimateForOnePerson(claim) ? `${caption} for one person` : caption}
           </AppText>
         </View>
         {trailing}

@@ -22,6 +22,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ClaimStatusBadge } from './ClaimStatusBadge';
 import { NoticeBanners } from './NoticeBanners';
+import { OccupancyRows } from './OccupancyRows';
 
 function ClaimRow({ claim }: { claim: Claim }): ReactNode {
   const { amount, caption } = describeClaimAmount(claim);
@@ -81,6 +82,7 @@ export function StaySection({ context, stay }: { context: ClaimContext; stay: St
           onPress={() => router.navigate(rateChangeRoute)}
         />
       </RowGroup>
+      <OccupancyRows stay={stay} today={today} />
     </Section>
   );
 }

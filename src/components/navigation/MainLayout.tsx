@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ChecklistContext, useChecklistQuery } from '../../services/checklist/checklistQueries';
+import { ReceiptDraftOpener } from '../receipts/ReceiptDraftOpener';
 import { getStackScreenOptions } from './getStackScreenOptions';
 
 function ChecklistProvider({ children }: { children: ReactNode }): ReactNode {
@@ -13,6 +14,7 @@ export function MainLayout(): ReactNode {
   return (
     <ChecklistProvider>
       <Stack screenOptions={getStackScreenOptions} />
+      <ReceiptDraftOpener />
     </ChecklistProvider>
   );
 }

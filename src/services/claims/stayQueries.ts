@@ -1,5 +1,4 @@
-import type { IsoDate } from '../../utils/calendar/isoDate';
-import { removeRateChange, type Stay } from '../../utils/claims/stay';
+import type { Stay } from '../../utils/claims/stay';
 import { useDatabaseMutation, type DatabaseMutation } from '../database/useDatabaseMutation';
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import { deleteStay, listStays, saveStay } from './stayRepository';
@@ -18,14 +17,6 @@ export function useSaveStayMutation(): DatabaseMutation<Stay> {
 export function useDeleteStayMutation(): DatabaseMutation<Stay, Stay> {
   return useDatabaseMutation([staysQueryKey], ({ database }, stay: Stay) => {
     deleteStay(database, stay.id);
-    return stay;
-  });
-}
-
-/** Resolves to `stay` as it was, for Undo. */
-export function useDeleteRateChangeMutation(stay: Stay): DatabaseMutation<IsoDate, Stay> {
-  return useDatabaseMutation([staysQueryKey], ({ database }, startDate: IsoDate) => {
-    saveStay(database, removeRateChange(stay, startDate));
     return stay;
   });
 }
