@@ -43,9 +43,10 @@ function listAllowanceLines(
   if (!estimate) return [];
   const share = `${sumPercents(estimate.sharePercents)}%`;
   const shareTerms = estimate.sharePercents.map((percent) => `${percent}%`).join(' + ');
+  const occupantsText = describeOccupants(estimate.occupancy);
   const shareLine = {
     label: 'Share of the per diem',
-    formula: `${describeOccupants(estimate.occupancy)}: ${shareTerms}`,
+    formula: estimate.sharePercents.length === 1 ? occupantsText : `${occupantsText}: ${shareTerms}`,
     result: share,
   };
   const lodgingRate = formatDollars(estimate.lodgingRateCents);

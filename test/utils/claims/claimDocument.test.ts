@@ -50,7 +50,7 @@ describe('a child who arrives on night 15', () => {
     const steps = listCalculationSteps(rules, buildTestClaim({ stay, claimNumber: 2 }));
 
     expect(steps.map(({ startDate, lines }) => [startDate, lines[0].formula])).toEqual([
-      ['2027-06-25', '2 people 12 or over: 100%'],
+      ['2027-06-25', '2 people 12 or over'],
       ['2027-06-29', '2 people 12 or over, 1 child under 12: 100% + 25%'],
     ]);
   });
