@@ -11,9 +11,7 @@ import {
   type DirectoryEntry,
 } from '../../utils/backup/zipStructure';
 import type { FileReader, FileWriter } from '../device/fileStore';
-import { yieldToEventLoop } from '../files/progress';
-
-const CHUNK_BYTE_COUNT = 256 * 1024;
+import { CHUNK_BYTE_COUNT, yieldToEventLoop } from '../files/progress';
 
 function readExactBytes(reader: FileReader, offset: number, byteCount: number): Uint8Array {
   const bytes = reader.readBytes(offset, byteCount);

@@ -1,11 +1,9 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import type { FilePath, FileStore, FileWriter } from '../device/fileStore';
-import { yieldToEventLoop, type ProgressListener } from './progress';
+import { CHUNK_BYTE_COUNT, yieldToEventLoop, type ProgressListener } from './progress';
 
 /** `text` is written as UTF-8; `sourcePath` is copied in chunks. */
 export type ZipEntry = { name: string; text: string } | { name: string; sourcePath: FilePath };
-
-const CHUNK_BYTE_COUNT = 256 * 1024;
 
 async function copyFile(fileStore: FileStore, sourcePath: FilePath, stream: ZipPassThrough): Promise<void> {
   const byteCount = fileStore.getByteCount(sourcePath);
