@@ -2,7 +2,11 @@ import type { FileStore } from '../../src/services/device/fileStore';
 import type { PhotoPicker } from '../../src/services/device/photoPicker';
 import { SAMPLE_PHOTO_BYTES } from '../samples/support/samplePhoto';
 
-export type FakePhotoPicker = PhotoPicker & { isCameraDenied: boolean; isCanceled: boolean; hasPendingPhoto: boolean };
+export type FakePhotoPicker = PhotoPicker & {
+  isCameraDenied: boolean;
+  isCanceled: boolean;
+  hasPendingPhoto: boolean;
+};
 
 /** Saves the sample receipt photo without showing a picker. */
 export function createFakePhotoPicker(fileStore: FileStore): FakePhotoPicker {

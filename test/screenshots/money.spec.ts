@@ -55,7 +55,7 @@ test('money: a receipt that the system interrupted', async ({ page }) => {
   await page.evaluate(() => (globalThis.fakes.photoPicker.pickPhoto = () => new Promise(() => {})));
   await clickButton(page, 'Take photo');
   await page.evaluate(() => globalThis.fakes.appLifecycle.setForeground(false));
-  await page.goto('/');
+  await openPreview(page, '/');
   await page.getByText('No new photo came through.').waitFor();
   await captureScreen(page, 'money-receipt-form-resumed', FULL_LENGTH);
 });

@@ -8,7 +8,11 @@ import { useDeleteWithUndo } from '../ui/useDeleteWithUndo';
 type DeleteChangeButtonProps = { stay: Stay; stayWithoutChange: Stay; onDeleted: () => void };
 
 /** Deletes a rate or occupancy change by saving `stayWithoutChange`. Undo saves `stay` again. */
-export function DeleteChangeButton({ stay, stayWithoutChange, onDeleted }: DeleteChangeButtonProps): ReactNode {
+export function DeleteChangeButton({
+  stay,
+  stayWithoutChange,
+  onDeleted,
+}: DeleteChangeButtonProps): ReactNode {
   const saveStayMutation = useSaveStayMutation();
   const deleteChange = useDeleteWithUndo({
     message: 'Change deleted',
@@ -17,6 +21,11 @@ export function DeleteChangeButton({ stay, stayWithoutChange, onDeleted }: Delet
     onDeleted,
   });
   return (
-    <IconButton icon={Trash} variant="danger" label="Delete change" onPress={() => deleteChange(stayWithoutChange)} />
+    <IconButton
+      icon={Trash}
+      variant="danger"
+      label="Delete change"
+      onPress={() => deleteChange(stayWithoutChange)}
+    />
   );
 }

@@ -5,7 +5,10 @@ import type { SheetForm } from '../ui/form/useSheetForm';
 import { SwitchRow } from '../ui/SwitchRow';
 import { OccupantStepper } from './OccupantStepper';
 
-type OccupancyFieldsProps = { allowance: Allowance; getControlProps: SheetForm<Occupancy>['getControlProps'] };
+type OccupancyFieldsProps = {
+  allowance: Allowance;
+  getControlProps: SheetForm<Occupancy>['getControlProps'];
+};
 
 export function OccupancyFields({ allowance, getControlProps }: OccupancyFieldsProps): ReactNode {
   return (

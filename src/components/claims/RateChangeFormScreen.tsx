@@ -3,7 +3,12 @@ import * as v from 'valibot';
 import { useSaveStayMutation } from '../../services/claims/stayQueries';
 import { useToday } from '../../services/time/useClockValue';
 import { isoDateSchema, type IsoDate } from '../../utils/calendar/isoDate';
-import { convertRatesToDraft, parseRateChange, ratesSchema, type RatesDraft } from '../../utils/claims/ratesDraft';
+import {
+  convertRatesToDraft,
+  parseRateChange,
+  ratesSchema,
+  type RatesDraft,
+} from '../../utils/claims/ratesDraft';
 import type { Stay } from '../../utils/claims/stay';
 import { getRatesOnDate, validateChangeDate } from '../../utils/claims/stayChanges';
 import { listFieldErrors } from '../../utils/money/fieldSchemas';

@@ -41,7 +41,9 @@ type ReceiptFormProps = {
 
 export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: ReceiptFormProps): ReactNode {
   const { randomSource } = useDependencies();
-  const [receiptId] = useState(() => receipt?.id ?? interruptedReceipt?.receiptId ?? randomSource.createUuid());
+  const [receiptId] = useState(
+    () => receipt?.id ?? interruptedReceipt?.receiptId ?? randomSource.createUuid(),
+  );
   const otherReceipts = useReceiptsQuery().filter(({ id }) => id !== receiptId);
   const saveReceiptMutation = useSaveReceiptMutation();
 
@@ -72,7 +74,11 @@ export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: Rece
   });
 
   const isDirty = form.isDirty || interruptedReceipt !== undefined;
-  useReceiptDraftPersistence({ receiptId, draft: form.values, hasUnsavedChanges: isDirty && !form.isFinished });
+  useReceiptDraftPersistence({
+    receiptId,
+    draft: form.values,
+    hasUnsavedChanges: isDirty && !form.isFinished,
+  });
   const pickPhotoMutation = usePickPhotoMutation((photoPath) =>
     form.updateValues({ photoPaths: [...form.values.photoPaths, photoPath] }),
   );
@@ -99,7 +105,12 @@ export function ReceiptForm({ receipt, initialValues, interruptedReceipt }: Rece
       }
     >
       {interruptedReceipt && (
-        <Banner icon={Info} tone="primary" title="Not saved yet." message="The app closed, so we kept what you entered." />
+        <Banner
+          icon={Info}
+          tone="primary"
+          title="Not saved yet."
+          message="The app closed, so we kept what you entered."
+        />
       )}
       <AmountFields
         amountProps={form.getControlProps('amount')}

@@ -14,7 +14,12 @@ import { ReceiptForm } from './ReceiptForm';
  * `receiptId` edits a receipt. `firstNight` and `nightCount` prefill a new lodging bill. A `mode` of `resume`
  * continues the form that the system closed.
  */
-export type ReceiptFormParameters = { receiptId?: string; firstNight?: string; nightCount?: string; mode?: string };
+export type ReceiptFormParameters = {
+  receiptId?: string;
+  firstNight?: string;
+  nightCount?: string;
+  mode?: string;
+};
 
 export function ReceiptFormScreen({
   receiptId,
@@ -28,9 +33,17 @@ export function ReceiptFormScreen({
     mode === 'resume' ? readPreference(database, interruptedReceiptPreference) : null,
   );
   // Read once, so that the sheet keeps its content while it closes after a deletion.
-  const [receipt] = useState(() => receipts.find(({ id }) => id === (interruptedReceipt?.receiptId ?? receiptId)));
+  const [receipt] = useState(() =>
+    receipts.find(({ id }) => id === (interruptedReceipt?.receiptId ?? receiptId)),
+  );
   if (interruptedReceipt) {
-    return <ReceiptForm receipt={receipt} initialValues={interruptedReceipt.draft} interruptedReceipt={interruptedReceipt} />;
+    return (
+      <ReceiptForm
+        receipt={receipt}
+        initialValues={interruptedReceipt.draft}
+        interruptedReceipt={interruptedReceipt}
+      />
+    );
   }
   if (receipt) return <ReceiptForm receipt={receipt} initialValues={convertReceiptToDraft(receipt)} />;
   if (receiptId !== undefined) return <NotFoundScreen title="That receipt is gone" />;

@@ -1,4 +1,11 @@
-import type { ClaimFiling, OccupancyChange, Occupants, RateChange, Stay, StayRates } from '../../utils/claims/stay';
+import type {
+  ClaimFiling,
+  OccupancyChange,
+  Occupants,
+  RateChange,
+  Stay,
+  StayRates,
+} from '../../utils/claims/stay';
 import type { Database } from '../device/database';
 
 type StayRow = Pick<Stay, 'id' | 'allowance' | 'stayType' | 'checkInDate' | 'checkOutDate' | 'dayLimit'> &

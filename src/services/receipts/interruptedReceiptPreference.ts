@@ -7,6 +7,8 @@ export type InterruptedReceipt = { receiptId: string; draft: ReceiptDraft; isPho
 
 export const interruptedReceiptPreference: Preference<InterruptedReceipt | null> = {
   key: 'interruptedReceipt',
-  schema: v.nullable(v.object({ receiptId: v.string(), draft: receiptDraftSchema, isPhotoPending: v.boolean() })),
+  schema: v.nullable(
+    v.object({ receiptId: v.string(), draft: receiptDraftSchema, isPhotoPending: v.boolean() }),
+  ),
   defaultValue: null,
 };

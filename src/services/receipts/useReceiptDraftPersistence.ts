@@ -21,7 +21,8 @@ export function useReceiptDraftPersistence({ receiptId, draft, hasUnsavedChanges
   function storeDraft(): void {
     // Read from the cache, because the picker can cover the app before the form has rendered again.
     const isPhotoPending = queryClient.isMutating({ mutationKey: pickPhotoMutationKey }) > 0;
-    if (hasUnsavedChanges || isPhotoPending) savePreferenceMutation.mutate({ receiptId, draft, isPhotoPending });
+    if (hasUnsavedChanges || isPhotoPending)
+      savePreferenceMutation.mutate({ receiptId, draft, isPhotoPending });
   }
 
   function clearDraft(): void {
@@ -29,7 +30,9 @@ export function useReceiptDraftPersistence({ receiptId, draft, hasUnsavedChanges
     if (isStored) savePreferenceMutation.mutate(null);
   }
 
-  const updateStoredDraft = useEffectEvent((isForeground: boolean) => (isForeground ? clearDraft() : storeDraft()));
+  const updateStoredDraft = useEffectEvent((isForeground: boolean) =>
+    isForeground ? clearDraft() : storeDraft(),
+  );
 
   useEffect(() => {
     updateStoredDraft(appLifecycle.isForeground());

@@ -6,7 +6,14 @@ import { formatCount } from '../text/formatCount';
 import { joinDetails } from '../text/joinDetails';
 import type { ClaimPeriod } from './claimPeriods';
 import { ALLOWANCE_TERMS } from './describeClaim';
-import { countNights, type Allowance, type Occupancy, type Occupants, type Stay, type StayRates } from './stay';
+import {
+  countNights,
+  type Allowance,
+  type Occupancy,
+  type Occupants,
+  type Stay,
+  type StayRates,
+} from './stay';
 import { getRatesOnDate, listChangesWithin } from './stayChanges';
 import type { StayDraft } from './stayDraft';
 
@@ -50,8 +57,9 @@ export function describeRates({ lodgingRateCents, mealsRateCents, exchangeRateMi
 
 /** "$200.00 lodging · $100.00 meals · New rates from Jul 1" */
 export function describePeriodRates({ stay, startDate, endDate }: ClaimPeriod): string {
-  const changeTexts = listChangesWithin(stay.rateChanges, { startDate, endDate })
-    .map((change) => `New rates from ${formatShortDate(change.startDate)}`);
+  const changeTexts = listChangesWithin(stay.rateChanges, { startDate, endDate }).map(
+    (change) => `New rates from ${formatShortDate(change.startDate)}`,
+  );
   return joinDetails([describeRates(getRatesOnDate(stay, startDate)), ...changeTexts]);
 }
 

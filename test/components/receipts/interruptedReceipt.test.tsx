@@ -2,7 +2,13 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { hasPhotoFile, PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
-import { advanceTime, createTestDependencies, enterText, pressButton, renderApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  createTestDependencies,
+  enterText,
+  pressButton,
+  renderApp,
+} from '../../support/renderApp';
 
 let dependencies;
 

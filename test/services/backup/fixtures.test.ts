@@ -79,7 +79,10 @@ test.each(FIXTURE_NAMES.filter((name) => name.endsWith('.zip')))('restores %s', 
 
 test.each([
   ['schema-7-format-1.zip', []],
-  ['schema-8-format-1.zip', [{ startDate: '2027-06-29', age12OrOverCount: 2, under12Count: 2, hasKitchen: true }]],
+  [
+    'schema-8-format-1.zip',
+    [{ startDate: '2027-06-29', age12OrOverCount: 2, under12Count: 2, hasKitchen: true }],
+  ],
 ])('restores the occupancy changes of %s', async (fileName, expected) => {
   const phone = await createEmptyPhone();
 

@@ -64,15 +64,19 @@ test('ignores the hidden per diem fields of a stay without an allowance', () => 
 test.each([
   ['rate', { rateChanges: [{ ...NO_RATES, startDate: '2027-06-20' }] }],
   ['occupancy', { occupancyChanges: [{ startDate: '2027-06-20', age12OrOverCount: 1, under12Count: 0 }] }],
-])('rejects moving check-in onto a change of %s, which would override the values at check-in', (_kind, changes) => {
-  const stay = createStay(changes);
+])(
+  'rejects moving check-in onto a change of %s, which would override the values at check-in',
+  (_kind, changes) => {
+    const stay = createStay(changes);
 
-  const errors = validateStayDraft({ ...convertStayToDraft(stay), checkInDate: '2027-06-20' }, [stay]);
+    const errors = validateStayDraft({ ...convertStayToDraft(stay), checkInDate: '2027-06-20' }, [stay]);
 
-  expect(errors).toEqual({
-    checkInDate: 'The rates or people change on Jun 20. Choose an earlier day, or delete that change first.',
-  });
-});
+    expect(errors).toEqual({
+      checkInDate:
+        'The rates or people change on Jun 20. Choose an earlier day, or delete that change first.',
+    });
+  },
+);
 
 test('accepts an extension of a stored stay that has a change before its check-in', () => {
   const stay = createStay({ rateChanges: [{ ...NO_RATES, startDate: '2027-06-10' }] });
