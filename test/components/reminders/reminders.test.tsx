@@ -279,6 +279,12 @@ describe('joining a partner instead of onboarding', () => {
     await waitForPublication();
   }
 
+  test('starts the reminders when the prompt is accepted', async () => {
+    await joinPartner('granted');
+
+    expect(listPendingKinds()).toEqual(['daily', 'deadline']);
+  });
+
   test.each(['denied', 'requestable'])(
     'names deadlines in the banner after a refusal that leaves the permission %s',
     async (promptResult) => {
