@@ -13,6 +13,24 @@ import {
   postQuerySchema,
 } from './requestSchemas';
 
+/** `unsafe` skips the search for characters to escape, of which base64 has none. */
+const BASE64_JSON_SCHEMA = { type: 'string', format: 'unsafe' };
+
+const FETCH_ROUTE_OPTIONS = {
+  exposeHeadRoute: false, // `after` deletes envelopes.
+  schema: {
+    response: {
+      200: {
+        type: 'array',
+        items: {
+          type: 'object',
+          properties: { seq: { type: 'integer' }, nonce: BASE64_JSON_SCHEMA, ciphertext: BASE64_JSON_SCHEMA },
+        },
+      },
+    },
+  },
+};
+
 function hashPairId(pairId: string): string {
   return createHash('sha256').update(pairId).digest('hex');
 }
@@ -38,8 +56,7 @@ export function registerEnvelopeRoutes(
     return reply.code(201).send();
   });
 
-  // No HEAD route: `after` deletes envelopes.
-  server.get('/pairs/:pairId/envelopes', { exposeHeadRoute: false }, async (request, reply) => {
+  server.get('/pairs/:pairId/envelopes', FETCH_ROUTE_OPTIONS, async (request, reply) => {
     const pairIdHash = hashPairId(parseRequestPart(pairPathSchema, request.params).pairId);
     const { after, wait } = parseRequestPart(fetchQuerySchema, request.query);
     reply.header('cache-control', 'no-store');

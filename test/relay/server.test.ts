@@ -34,6 +34,8 @@ describe('validation', () => {
     [{ ciphertext: 'AAA' }, 'ciphertext: expected padded base64'],
     [{ ciphertext: 'A=AA' }, 'ciphertext: expected padded base64'],
     [{ ciphertext: '-_-_' }, 'ciphertext: expected padded base64'],
+    [{ ciphertext: 'AA A' }, 'ciphertext: expected padded base64'],
+    [{ ciphertext: 'AA"A' }, 'ciphertext: expected padded base64'],
     [{ ciphertext: '' }, 'ciphertext: expected padded base64'],
   ])('answers 400 for an envelope with %p', async (fields, message) => {
     const response = await postEnvelope(relay, PAIR_ID, { ...createEnvelope(1), ...fields });
@@ -61,6 +63,12 @@ describe('validation', () => {
     const headers = { 'content-type': 'application/json' };
 
     const response = await fetch(relay.url + ENVELOPES_PATH, { method: 'POST', headers, body: '{"seq":' });
+
+    expect(response.status).toBe(400);
+  });
+
+  test('takes no field from a __proto__ key in the body', async () => {
+    const response = await postEnvelope(relay, PAIR_ID, { ['__proto__']: createEnvelope(1) });
 
     expect(response.status).toBe(400);
   });
