@@ -9,8 +9,9 @@ import { formatSourceLabel } from '../../src/utils/content/formatSourceLabel';
 import { holidaySchema } from '../../src/utils/content/holidaySchema';
 import { sourceSchema, type Source } from '../../src/utils/content/sourceSchema';
 import { compareStrings } from '../../src/utils/text/compareStrings';
-import { checkReferences, collectCitedSourceIds } from './checkReferences';
+import { checkReferences } from './checkReferences';
 import { ContentReader, type ContentError } from './ContentReader';
+import { listCitations } from './listCitations';
 import { readCommunityContent } from './readCommunityContent';
 import { readGuideContent } from './readGuideContent';
 import { readLetterContent } from './readLetterContent';
@@ -45,7 +46,7 @@ export function buildBundle(
   if (reader.errors.length > 0) return { errors: reader.errors };
 
   assignSourceLabels(Object.values(content).flat(), sources);
-  const citedSourceIds = collectCitedSourceIds(content);
+  const citedSourceIds = new Set(listCitations(content).map(({ sourceId }) => sourceId));
   const citedSources = sources.filter((source) => citedSourceIds.has(source.id));
   return { bundle: v.parse(contentBundleSchema, { ...content, sources: citedSources }) };
 }

@@ -92,8 +92,3 @@ export function checkReferences(reader: ContentReader): void {
     }
   }
 }
-
-export function collectCitedSourceIds(content: object): Set<string> {
-  const sourceFields = listTextFields(content).filter((field) => field.fieldName === 'sourceIds');
-  return new Set(sourceFields.map((field) => field.text));
-}

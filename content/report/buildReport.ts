@@ -4,7 +4,7 @@ import type { ContentBundle } from '../../src/utils/content/bundleSchema';
 import { formatSourceLabel } from '../../src/utils/content/formatSourceLabel';
 import type { Source } from '../../src/utils/content/sourceSchema';
 import { formatPhoneNumber } from '../../src/utils/emergency/formatPhoneNumber';
-import { listCitations } from './listCitations';
+import { listCitations } from '../build/listCitations';
 
 /** `itemNames` lists the content that depends on the finding. */
 type Finding = { summary: string; itemNames?: string[] };

@@ -1,5 +1,3 @@
-import type { ContentBundle } from '../../src/utils/content/bundleSchema';
-
 /** `itemName` locates the citing item in the bundle, such as "tasks/start-housing-allowance". */
 type Citation = { sourceId: string; itemName: string };
 
@@ -28,6 +26,6 @@ function collectCitations(value: unknown, itemName: string): Citation[] {
 }
 
 /** Finds `sourceIds` at any depth, so a new content kind needs no change here. */
-export function listCitations(bundle: ContentBundle): Citation[] {
-  return Object.entries(bundle).flatMap(([kind, value]) => collectCitations(value, kind));
+export function listCitations(content: object): Citation[] {
+  return Object.entries(content).flatMap(([kind, value]) => collectCitations(value, kind));
 }
