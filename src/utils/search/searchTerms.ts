@@ -51,7 +51,7 @@ export function splitCompound(word: string, knownTerms: ReadonlySet<string>): st
 }
 
 /** True if at most one inserted, deleted or replaced letter, or one swap of adjacent letters, separates them. */
-export function isWithinOneEdit(left: string, right: string): boolean {
+function isWithinOneEdit(left: string, right: string): boolean {
   if (Math.abs(left.length - right.length) > 1) return false;
   let index = 0;
   while (index < left.length && left[index] === right[index]) index += 1;
@@ -60,4 +60,15 @@ export function isWithinOneEdit(left: string, right: string): boolean {
   const isSwap = left[index] === right[index + 1] && left[index + 1] === right[index];
   const suffixIndex = index + (isSwap ? 2 : 1);
   return left.slice(suffixIndex) === right.slice(suffixIndex);
+}
+
+/** Returns the `terms` within one edit of `word`, which has at least three letters. */
+export function listCorrections(word: string, terms: readonly string[]): string[] {
+  // One edit cannot change both ends of `word`, so comparing them first excludes most terms cheaply.
+  const firstLetter = word[0];
+  const lastLetter = word.at(-1);
+  return terms.filter(
+    (term) =>
+      (term[0] === firstLetter || term[term.length - 1] === lastLetter) && isWithinOneEdit(word, term),
+  );
 }

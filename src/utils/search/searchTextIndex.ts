@@ -1,6 +1,6 @@
 import type { SearchOptions } from 'minisearch';
 import {
-  isWithinOneEdit,
+  listCorrections,
   listInflections,
   listSingularAndPlural,
   listSpellings,
@@ -73,9 +73,10 @@ function scoreWordForms<Item>(index: TextIndex<Item>, word: string): ScoreByItem
 }
 
 function scoreCorrections<Item>(index: TextIndex<Item>, word: string): ScoreByItemIndex {
+  const terms = [...index.indexedTerms];
   const corrections = listSpellings(word)
     .flatMap(listSingularAndPlural)
-    .flatMap((spelling) => [...index.indexedTerms].filter((term) => isWithinOneEdit(spelling, term)));
+    .flatMap((spelling) => listCorrections(spelling, terms));
   return scoreLookups(index, [{ terms: corrections, weight: TYPO_WEIGHT }]);
 }
 

@@ -43,12 +43,17 @@ describe('spelling', () => {
 });
 
 describe('typos', () => {
-  test.each(['comissary', 'commmissary', 'commisaary', 'commsisary'])(
-    'tolerates the typo in "%s"',
-    (query) => {
-      expect(searchTitles(['Commissary', 'Bakery'], query)).toEqual(['Commissary']);
-    },
-  );
+  test.each([
+    'comissary',
+    'commmissary',
+    'commisaary',
+    'commsisary',
+    'kommissary',
+    'ocmmissary',
+    'commissari',
+  ])('tolerates the typo in "%s"', (query) => {
+    expect(searchTitles(['Commissary', 'Bakery'], query)).toEqual(['Commissary']);
+  });
 
   test('tolerates a typo in the singular of an indexed plural', () => {
     expect(searchTitles(['Batteries'], 'batery')).toEqual(['Batteries']);
