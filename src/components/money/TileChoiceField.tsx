@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/form/Field';
 import { Icon } from '../ui/Icon';
+import { memoizeGeneric } from '../ui/memoizeGeneric';
 import { createOptions } from '../ui/options';
 import { Touchable } from '../ui/Touchable';
 
@@ -20,7 +21,7 @@ type TileChoiceFieldProps<Value extends string> = {
 };
 
 /** A choice as a grid. Three tiles per row keep six options above the keyboard; large text uses two. */
-export function TileChoiceField<Value extends string>({
+export const TileChoiceField = memoizeGeneric(function TileChoiceField<Value extends string>({
   label,
   optionLabels,
   appearance,
@@ -53,7 +54,7 @@ export function TileChoiceField<Value extends string>({
       </View>
     </Field>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

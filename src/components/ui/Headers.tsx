@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { AppText } from './AppText';
@@ -30,7 +30,11 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 type DetailHeaderProps = { title?: string; actions?: ReactNode; isSheet?: boolean };
 
 /** The header of a pushed screen or a sheet: Back or Close, a centered title, and icon buttons. */
-export function DetailHeader({ title, actions, isSheet = false }: DetailHeaderProps): ReactNode {
+export const DetailHeader = memo(function DetailHeader({
+  title,
+  actions,
+  isSheet = false,
+}: DetailHeaderProps): ReactNode {
   return (
     <HeaderBar>
       {isSheet ? <IconButton icon={X} label="Close" onPress={navigateBack} /> : <BackButton />}
@@ -44,7 +48,7 @@ export function DetailHeader({ title, actions, isSheet = false }: DetailHeaderPr
       <View style={styles.actions}>{actions}</View>
     </HeaderBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

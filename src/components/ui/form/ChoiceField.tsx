@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/dimensions';
 import { Chip } from '../Chip';
+import { memoizeGeneric } from '../memoizeGeneric';
 import type { Option } from '../options';
 import { Field, type FieldProps } from './Field';
 
@@ -13,7 +14,7 @@ type ChoiceFieldProps<Value> = FieldProps & {
   onClear?: () => void;
 };
 
-export function ChoiceField<Value>({
+export const ChoiceField = memoizeGeneric(function ChoiceField<Value>({
   options,
   value,
   onChange,
@@ -40,6 +41,6 @@ export function ChoiceField<Value>({
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

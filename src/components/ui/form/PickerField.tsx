@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../services/time/useClockValue';
 import { spacing } from '../../../theme/dimensions';
@@ -24,7 +24,13 @@ type PickerFieldProps = FieldProps & {
 };
 
 /** A field that opens the phone's own date or time picker. */
-export function PickerField({ mode, value, onChange, onClear, ...fieldProps }: PickerFieldProps): ReactNode {
+export const PickerField = memo(function PickerField({
+  mode,
+  value,
+  onChange,
+  onClear,
+  ...fieldProps
+}: PickerFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const today = useToday();
   const { label, errorMessage } = fieldProps;
@@ -47,7 +53,7 @@ export function PickerField({ mode, value, onChange, onClear, ...fieldProps }: P
       {picker}
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center' },

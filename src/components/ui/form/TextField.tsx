@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { spacing } from '../../../theme/dimensions';
 import { getMaxFontScale, typography, type TextVariant } from '../../../theme/typography';
@@ -13,7 +13,7 @@ type TextFieldProps = FieldProps &
     variant?: TextVariant;
   };
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   hint,
   errorMessage,
@@ -48,7 +48,7 @@ export function TextField({
       />
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -47,7 +47,15 @@ export function useSheetForm<Values extends FormikValues>({
       setErrors(errors as FormikErrors<Values>);
     },
   });
+  // Stable handlers let a keystroke or a submit skip the memoized fields that it does not change.
+  const [changeHandlers] = useState(() => new Map<string, (value: unknown) => void>());
   const visibleErrors = (formik.submitCount > 0 ? formik.errors : {}) as FormErrors<Values>;
+
+  function getChangeHandler(name: string): (value: unknown) => void {
+    const changeHandler = changeHandlers.get(name) ?? ((value) => void formik.setFieldValue(name, value));
+    changeHandlers.set(name, changeHandler);
+    return changeHandler;
+  }
 
   return {
     values: formik.values,
@@ -57,7 +65,7 @@ export function useSheetForm<Values extends FormikValues>({
     hasVisibleErrors: Object.keys(visibleErrors).length > 0,
     getControlProps: (name) => ({
       value: formik.values[name],
-      onChange: (value) => void formik.setFieldValue(name, value),
+      onChange: getChangeHandler(name),
       errorMessage: visibleErrors[name],
     }),
     updateValues: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
