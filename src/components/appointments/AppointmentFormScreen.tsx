@@ -3,7 +3,7 @@ import {
   useAppointmentsQuery,
   useSaveAppointmentMutation,
 } from '../../services/appointments/appointmentQueries';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
 import { useRequestNotificationPermissionMutation } from '../../services/reminders/permissionQueries';
@@ -33,7 +33,7 @@ export function AppointmentFormScreen({
   placeId,
 }: AppointmentFormParams): ReactNode {
   const { clock, randomSource } = useDependencies();
-  const { household } = useChecklist();
+  const household = useHousehold();
   const appointment = useAppointmentsQuery().find(({ id }) => id === appointmentId);
   const place = useContent().places.find(({ id }) => id === placeId);
   const saveAppointmentMutation = useSaveAppointmentMutation();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useDependencies } from '../../services/dependencies';
 import {
   TIME_ZONE_LABELS,
@@ -24,7 +24,7 @@ type TimeZoneFieldProps = {
 /** Hidden where the two time zones agree, unless the household will have left Germany by that date. */
 export function TimeZoneField({ appointmentTime, onChange }: TimeZoneFieldProps): ReactNode {
   const { clock } = useDependencies();
-  const { household } = useChecklist();
+  const household = useHousehold();
   const isHouseholdInGermany = suggestTimeZone(appointmentTime.date, household, clock) === 'germany';
   if (isHouseholdInGermany && !doTimeZonesDiffer(appointmentTime, clock)) return null;
 

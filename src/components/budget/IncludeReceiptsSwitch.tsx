@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { budgetIncludesReceiptsPreference } from '../../services/budget/budgetPreferences';
 import { usePreferenceQuery, useSavePreferenceMutation } from '../../services/preferences/preferenceQueries';
 import { RowGroup } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 
-export function IncludeReceiptsSwitch(): ReactNode {
+export const IncludeReceiptsSwitch = memo(function IncludeReceiptsSwitch(): ReactNode {
   const includesReceipts = usePreferenceQuery(budgetIncludesReceiptsPreference);
   const savePreferenceMutation = useSavePreferenceMutation(budgetIncludesReceiptsPreference);
   return (
@@ -17,4 +17,4 @@ export function IncludeReceiptsSwitch(): ReactNode {
       />
     </RowGroup>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import type { ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useClaimPeriods } from '../../services/claims/claimQueries';
 import { useStaysQuery } from '../../services/claims/stayQueries';
 import { useContent } from '../../services/content/contentQueries';
@@ -20,7 +20,7 @@ import { ReadyClaimRow } from './ReadyClaimRow';
 export function ClaimHighlights(): ReactNode {
   const { allowanceRules } = useContent();
   const today = useToday();
-  const { household } = useChecklist();
+  const household = useHousehold();
   const stays = useStaysQuery();
   const runningStay = findRunningStay(stays, today);
   const readyPeriods = useClaimPeriods().filter(({ status }) => status === 'ready');

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Hotel from 'lucide-react-native/icons/hotel';
 import type { ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useClaimPeriods } from '../../services/claims/claimQueries';
 import { buildClaim, type ClaimContext } from '../../utils/claims/buildClaim';
 import { listClaimNotices } from '../../utils/claims/claimNotices';
@@ -16,7 +16,7 @@ import { NoticeBanners } from './NoticeBanners';
 import { ReadyClaimRow } from './ReadyClaimRow';
 
 function AddStayPrompt(): ReactNode {
-  const hasAllowance = DEFAULT_ALLOWANCES[useChecklist().household.status] !== 'none';
+  const hasAllowance = DEFAULT_ALLOWANCES[useHousehold().status] !== 'none';
   return (
     <RowGroup>
       <ListRow

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useDeleteStayMutation, useSaveStayMutation, useStaysQuery } from '../../services/claims/stayQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { useDependencies } from '../../services/dependencies';
@@ -69,7 +69,7 @@ function StayForm({ stay, mode }: { stay: Stay; mode: keyof typeof FORM_MODES })
 function NewStayForm(): ReactNode {
   const { randomSource } = useDependencies();
   const { allowanceRules } = useContent();
-  const { household } = useChecklist();
+  const household = useHousehold();
   const today = useToday();
   const [id] = useState(() => randomSource.createUuid());
   return <StayForm mode="add" stay={{ id, ...createDefaultStay(allowanceRules, household, today) }} />;

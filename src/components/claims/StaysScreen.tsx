@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { useClaimContext } from '../../services/claims/claimQueries';
+import { DeferredContent } from '../ui/DeferredContent';
 import { EmptyState } from '../ui/EmptyState';
 import { DetailHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
@@ -15,15 +16,16 @@ const ADD_STAY_ACTION = { label: 'Add a stay', icon: Plus, onPress: () => router
 
 export function StaysScreen(): ReactNode {
   const context = useClaimContext();
-  const latestFirstStays = [...context.stays].reverse();
-  const hasStays = latestFirstStays.length > 0;
+  const [latestSection, ...earlierSections] = context.stays
+    .map((stay) => <StaySection key={stay.id} context={context} stay={stay} />)
+    .reverse();
+  const hasStays = latestSection !== undefined;
   return (
     <Screen
       header={<DetailHeader title="Your stays" actions={hasStays && <IconButton {...ADD_STAY_ACTION} />} />}
     >
-      {latestFirstStays.map((stay) => (
-        <StaySection key={stay.id} context={context} stay={stay} />
-      ))}
+      {latestSection}
+      <DeferredContent>{earlierSections}</DeferredContent>
       {!hasStays && (
         <EmptyState
           icons={[BedDouble, Hotel, Receipt]}

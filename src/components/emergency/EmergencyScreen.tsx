@@ -44,6 +44,22 @@ function ContactSection({
   );
 }
 
+function EmergencyTips(): ReactNode {
+  const { emergencyTips } = useContent();
+  return (
+    <Section title="Good to know">
+      <RowGroup>
+        {emergencyTips.map(({ title, body }) => (
+          <View key={title} style={styles.tip}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <MarkdownBody markdown={body} />
+          </View>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 function CollapsedSources({ sourceIds }: { sourceIds: string[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (isExpanded) return <SourceNote sourceIds={[...new Set(sourceIds)]} />;
@@ -87,16 +103,7 @@ export function EmergencyScreen(): ReactNode {
         <ContactSection title="German services" contacts={listGroupContacts('german')} />
         <ContactSection title="Support lines" contacts={listGroupContacts('support')} />
         <DsnConverter dsnPrefixes={dsnPrefixes} />
-        <Section title="Good to know">
-          <RowGroup>
-            {emergencyTips.map(({ title, body }) => (
-              <View key={title} style={styles.tip}>
-                <AppText variant="bodyStrong">{title}</AppText>
-                <MarkdownBody markdown={body} />
-              </View>
-            ))}
-          </RowGroup>
-        </Section>
+        <EmergencyTips />
         <CollapsedSources
           sourceIds={[...contacts, ...emergencyTips, ...dsnPrefixes].flatMap(({ sourceIds }) => sourceIds)}
         />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePositionRefresh } from '../../services/places/positionQueries';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
@@ -20,9 +20,8 @@ const SECTION_OPTIONS = createOptions<ExploreSection>({
   events: 'Events',
 });
 
-export function ExploreScreen({ section }: { section: ExploreSection }): ReactNode {
+const ExploreContent = memo(function ExploreContent({ section }: { section: ExploreSection }): ReactNode {
   const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
-  usePositionRefresh();
   return (
     <Screen presentation="tab" isScrollable={false} header={<TabHeader title="Explore" />}>
       <View style={styles.sections}>
@@ -42,6 +41,12 @@ export function ExploreScreen({ section }: { section: ExploreSection }): ReactNo
       {section === 'events' && <EventList />}
     </Screen>
   );
+});
+
+/** Renders on each focus change, which the memoized content does not. */
+export function ExploreScreen({ section }: { section: ExploreSection }): ReactNode {
+  usePositionRefresh();
+  return <ExploreContent section={section} />;
 }
 
 const styles = StyleSheet.create({

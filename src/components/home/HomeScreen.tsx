@@ -12,6 +12,7 @@ import { ClaimHighlights } from '../claims/ClaimHighlights';
 import { HolidayAlert } from '../holidays/HolidayAlert';
 import { LetterHighlights } from '../letters/LetterHighlights';
 import { NotificationPermissionBanner } from '../reminders/NotificationPermissionBanner';
+import { DeferredContent } from '../ui/DeferredContent';
 import { TabHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -61,9 +62,11 @@ export function HomeScreen(): ReactNode {
       <PlanPrompt />
       <LetterHighlights />
       <TodayTasks />
-      <ClaimHighlights />
-      <NextAppointments />
-      <FeatureTiles />
+      <DeferredContent>
+        <ClaimHighlights />
+        <NextAppointments />
+        <FeatureTiles />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useChecklist, useSaveSetupMutation } from '../../services/checklist/checklistQueries';
+import { useHousehold, useSaveSetupMutation } from '../../services/checklist/checklistQueries';
 import { useProfileQuery } from '../../services/profile/profileQueries';
 import { AppText } from '../ui/AppText';
 import { FormSheet } from '../ui/form/FormSheet';
@@ -8,7 +8,7 @@ import { HouseholdDetailsFields } from './HouseholdDetailsFields';
 import { RoleField } from './RoleField';
 
 export function HouseholdFormScreen(): ReactNode {
-  const { household } = useChecklist();
+  const household = useHousehold();
   const profile = useProfileQuery();
   const saveSetupMutation = useSaveSetupMutation();
   const form = useSheetForm({

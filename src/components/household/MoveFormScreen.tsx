@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useChecklist, useSaveSetupMutation } from '../../services/checklist/checklistQueries';
+import { useHousehold, useSaveSetupMutation } from '../../services/checklist/checklistQueries';
 import { getKeyEvent } from '../../utils/checklist/countdown';
 import type { Phase } from '../../utils/checklist/household';
 import { Banner } from '../ui/Banner';
@@ -12,7 +12,7 @@ import { KEY_DATE_LABELS, PHASE_OPTIONS, STATUS_OPTIONS } from './householdOptio
 import { PhaseChangeWarning } from './PhaseChangeWarning';
 
 export function MoveFormScreen(): ReactNode {
-  const { household } = useChecklist();
+  const household = useHousehold();
   const saveSetupMutation = useSaveSetupMutation();
   const form = useSheetForm({
     initialValues: { phase: household.phase, keyDate: household.keyDate, status: household.status },

@@ -14,6 +14,7 @@ import { selectApplicableItems } from '../../utils/letters/templateText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -40,17 +41,17 @@ export function DraftPreview({ draft }: { draft: LetterDraft }): ReactNode {
   const needsRedaction = selectApplicableItems(template.enclosures, values).some(
     (enclosure) => enclosure.needsRedaction,
   );
-  const change = { id: letterId, templateId: template.id, fields };
+  const draftChange = { id: letterId, templateId: template.id, fields };
   const letterExport = useLetterExport({
     document: snapshot.german,
     isDisabled: problems.length > 0,
-    onExported: () => saveDraftMutation.mutate({ ...change, snapshot }),
+    onExported: () => saveDraftMutation.mutate({ ...draftChange, snapshot }),
   });
 
   /** A draft's dates advance with the calendar, so the text that was sent is that of its last export. */
   function markAsSent(): void {
     const sentSnapshot = exportedSnapshot ?? snapshot;
-    saveSentMutation.mutate({ ...change, snapshot: sentSnapshot, sentDate: sentSnapshot.letterDate });
+    saveSentMutation.mutate({ ...draftChange, snapshot: sentSnapshot, sentDate: sentSnapshot.letterDate });
   }
 
   return (
@@ -91,11 +92,13 @@ export function DraftPreview({ draft }: { draft: LetterDraft }): ReactNode {
           />
         }
       />
-      <SendingTips
-        templateTips={selectApplicableItems(template.tips, values)}
-        needsRedaction={needsRedaction}
-      />
-      <SourceNote sourceIds={template.sourceIds} />
+      <DeferredContent>
+        <SendingTips
+          templateTips={selectApplicableItems(template.tips, values)}
+          needsRedaction={needsRedaction}
+        />
+        <SourceNote sourceIds={template.sourceIds} />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exportBudgetCsv } from '../../services/budget/exportBudgetCsv';
 import { useBudgetItems } from '../../services/budget/useBudgetItems';
@@ -33,7 +33,7 @@ const SECTIONS = {
   receipts: { List: ReceiptLog, Empty: EmptyReceiptLog, addLabel: 'Add receipt', addRoute: '/forms/receipt' },
 };
 
-export function MoneyScreen({ section }: { section: MoneySection }): ReactNode {
+export const MoneyScreen = memo(function MoneyScreen({ section }: { section: MoneySection }): ReactNode {
   const { fileStore } = useDependencies();
   const budgetItems = useBudgetItems();
   const receipts = useReceiptsQuery();
@@ -79,7 +79,7 @@ export function MoneyScreen({ section }: { section: MoneySection }): ReactNode {
       {failureDialog}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sections: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },

@@ -8,6 +8,7 @@ import { ContentRefresher } from '../content/ContentRefresher';
 import { PairingProvider } from '../pairing/PairingProvider';
 import { PendingChangeRunner } from '../recovery/PendingChangeRunner';
 import { ReminderSynchronizer } from '../reminders/ReminderSynchronizer';
+import { DeferredContent } from '../ui/DeferredContent';
 import { AppProviders } from './AppProviders';
 import { getStackScreenOptions } from './getStackScreenOptions';
 
@@ -41,8 +42,10 @@ function RootContent(): ReactNode {
     <PairingProvider isDatabaseReady={isDatabaseReady}>
       <RootStack isDatabaseReady={isDatabaseReady} hasChecklist={hasChecklist} />
       {databaseStatus === 'changePending' && <PendingChangeRunner />}
-      {isDatabaseReady && <ReminderSynchronizer />}
-      {hasChecklist && <ContentRefresher />}
+      <DeferredContent>
+        {isDatabaseReady && <ReminderSynchronizer />}
+        {hasChecklist && <ContentRefresher />}
+      </DeferredContent>
     </PairingProvider>
   );
 }

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PLACE_CATEGORIES, type PlaceCategory } from '../../utils/content/placeSchema';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { PLACE_CATEGORY_STYLES } from './placeCategories';
 
 type CategoryChipsProps = { value: PlaceCategory | null; onChange: (category: PlaceCategory | null) => void };
 
-export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNode {
+export const CategoryChips = memo(function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNode {
   return (
     <ChipScroller>
       <Chip label="All" isSelected={value === null} onPress={() => onChange(null)} />
@@ -19,4 +19,4 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNod
       ))}
     </ChipScroller>
   );
-}
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plane from 'lucide-react-native/icons/plane';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { formatDateWithYear } from '../../utils/calendar/formatDate';
 import { PHASE_LABELS, STATUS_LABELS } from '../../utils/checklist/household';
 import { joinDetails } from '../../utils/text/joinDetails';
@@ -10,12 +10,13 @@ import { DataSettings } from '../backup/DataSettings';
 import { ContentSettings } from '../content/ContentSettings';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 
 export function SettingsScreen(): ReactNode {
-  const { phase, status, keyDate } = useChecklist().household;
+  const { phase, status, keyDate } = useHousehold();
   return (
     <Screen header={<DetailHeader title="Settings" />}>
       <RowGroup>
@@ -38,7 +39,9 @@ export function SettingsScreen(): ReactNode {
       </RowGroup>
       <ReminderSettings />
       <ContentSettings />
-      <DataSettings />
+      <DeferredContent>
+        <DataSettings />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import type { Task } from '../../utils/checklist/task';
 import { joinDetails } from '../../utils/text/joinDetails';
@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 /** Links a task to its offices and guides, and to a new appointment. */
 export function TaskResources({ task }: { task: Task }): ReactNode {
   const content = useContent();
-  const { status } = useChecklist().household;
+  const { status } = useHousehold();
   const places = content.places.filter((place) => task.template?.placeIds.includes(place.id));
   const guides = content.guides.filter(
     (guide) => guide.taskIds.includes(task.id) && guide.statuses.includes(status),

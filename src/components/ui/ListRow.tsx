@@ -39,20 +39,27 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && trailing === undefined;
+  const texts = (
+    <>
+      <AppText variant="bodyMedium">{title}</AppText>
+      {subtitle ? (
+        <AppText variant="secondary" color="textMuted">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
   const content = (
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.body}>
-        <View style={isLargeText ? styles.fullWidthText : styles.text}>
-          <AppText variant="bodyMedium">{title}</AppText>
-          {subtitle ? (
-            <AppText variant="secondary" color="textMuted">
-              {subtitle}
-            </AppText>
-          ) : null}
+      {value ? (
+        <View style={[styles.body, styles.wrappingBody]}>
+          <View style={isLargeText ? styles.fullWidthText : styles.text}>{texts}</View>
+          {value}
         </View>
-        {value}
-      </View>
+      ) : (
+        <View style={styles.body}>{texts}</View>
+      )}
       {hasChevron ? <Icon icon={ChevronRight} color="control" /> : trailing}
     </>
   );
@@ -73,8 +80,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  body: {
-    flex: 1,
+  body: { flex: 1 },
+  wrappingBody: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/dimensions';
 import { AppText } from './AppText';
@@ -7,7 +7,11 @@ import { Touchable } from './Touchable';
 
 type SectionHeaderProps = { title: string; detail?: string; action?: ButtonAction };
 
-export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  detail,
+  action,
+}: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="sectionTitle" style={styles.title}>
@@ -27,7 +31,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
       )}
     </View>
   );
-}
+});
 
 export function Section({
   children,

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { HouseholdAnswers } from '../../utils/checklist/household';
+import type { Household, HouseholdAnswers } from '../../utils/checklist/household';
 import type { Checklist } from '../../utils/checklist/task';
 import type { TaskReference } from '../../utils/checklist/taskProgress';
 import { useContent } from '../content/contentQueries';
@@ -47,6 +47,13 @@ export const ChecklistContext = createContext<Checklist | null>(null);
 /** For screens in the (main) route group, which is mounted only while a checklist exists. */
 export function useChecklist(): Checklist {
   return useRequiredContext(ChecklistContext, 'ChecklistContext');
+}
+
+export const HouseholdContext = createContext<Household | null>(null);
+
+/** The household of `useChecklist`. A check-off does not render its callers again. */
+export function useHousehold(): Household {
+  return useRequiredContext(HouseholdContext, 'HouseholdContext');
 }
 
 export function useTaskNotesQuery(taskId: string): string {

@@ -1,4 +1,7 @@
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+
+// The default, a timer per notification, draws the results of one write over several frames.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 /** `onMutationError` receives the error of every failed mutation that has no `onError` option of its own. */
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
