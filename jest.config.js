@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ESM_ONLY_PACKAGES = ['lucide-react-native', 'supercluster', 'kdbush', '@shopify/flash-list'];
+const ESM_ONLY_PACKAGES = ['lucide-react-native', 'supercluster', 'kdbush'];
 const DATE_RULE_TESTS =
   '**/test/utils/{appointments,calendar,checklist,claims,letters,reminders,widgets}/**/*.test.ts';
 

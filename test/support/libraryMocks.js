@@ -2,13 +2,17 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
-// FlashList's jestSetup, with a viewport tall enough to render 200 rows. Jest has no layout to measure.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const viewportLayout = { x: 0, y: 0, width: 400, height: 20_000 };
+// Jest has no layout events, so a FlatList would never render more than its first frame's cells.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { createElement } = require('react');
+  const { default: FlatList } = jest.requireActual('react-native/Libraries/Lists/FlatList');
+  const { listViewport } = require('./listViewport');
   return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => viewportLayout,
-    measureFirstChildLayout: () => viewportLayout,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+    __esModule: true,
+    default: (props) => createElement(FlatList, { ...props, initialNumToRender: listViewport.cellCount }),
   };
 });
+
+// React Native defines these globals, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);

@@ -71,6 +71,7 @@ export function AgendaScreen(): ReactNode {
         sections={sections}
         getKey={({ kind, id }) => `${kind}/${id}`}
         renderRow={(item) => <AgendaRow item={item} today={today} holidays={holidays} />}
+        initialCellCount={10}
         scrollResetKey={period}
         hasFloatingButton={period === 'upcoming'}
       />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { spendingCapsPreference } from '../../services/budget/budgetPreferences';
 import { useBudgetItems } from '../../services/budget/useBudgetItems';
 import { usePreferenceQuery } from '../../services/preferences/preferenceQueries';
@@ -16,11 +16,7 @@ import { CATEGORY_APPEARANCE } from './categoryAppearance';
 import { CurrencySummaryCard } from './CurrencySummaryCard';
 import { IncludeReceiptsSwitch } from './IncludeReceiptsSwitch';
 
-const BudgetRow = memo(function BudgetRow({
-  item: { id, source, category, note, amountCents, currency },
-}: {
-  item: BudgetItem;
-}): ReactNode {
+function renderBudgetRow({ id, source, category, note, amountCents, currency }: BudgetItem): ReactNode {
   const formRoute =
     source === 'receipt' ? `/forms/receipt?receiptId=${id}` : `/forms/expense?expenseId=${id}`;
   return (
@@ -33,7 +29,7 @@ const BudgetRow = memo(function BudgetRow({
       onPress={() => router.navigate(formRoute)}
     />
   );
-});
+}
 
 export function BudgetList(): ReactNode {
   const items = useBudgetItems();
@@ -51,8 +47,8 @@ export function BudgetList(): ReactNode {
           <IncludeReceiptsSwitch />
         </>
       }
-      getItemKey={({ id }) => id}
-      renderItem={(item) => <BudgetRow item={item} />}
+      getKey={({ id }) => id}
+      renderRow={renderBudgetRow}
     />
   );
 }

@@ -48,4 +48,4 @@ export function ChecklistScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });
+const styles = StyleSheet.create({ listHeader: { gap: spacing.md, paddingBottom: spacing.md } });

@@ -1,24 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Castle from 'lucide-react-native/icons/castle';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { useProfileQuery } from '../../services/profile/profileQueries';
-import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import type { Task } from '../../utils/checklist/task';
 import { isOpenForAnyone } from '../../utils/checklist/taskProgress';
-import { groupTasksBySection, matchesFilter, type TaskFilter } from '../../utils/checklist/taskSections';
+import {
+  countProgress,
+  groupTasksBySection,
+  matchesFilter,
+  type TaskFilter,
+  type TaskGroup,
+} from '../../utils/checklist/taskSections';
 import { AppText } from '../ui/AppText';
-import { CardCell, RowGroup } from '../ui/Card';
+import { CardList, type CardListSection } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/Section';
-import { listSectionItems, type ChecklistItem } from './checklistItems';
 import { TaskRow } from './TaskRow';
 import { useTaskStatusContext } from './useTaskStatusContext';
 import { useTaskToggle } from './useTaskToggle';
@@ -34,83 +36,96 @@ function EmptyTaskList(): ReactNode {
   );
 }
 
+function CollapsedGroupRow({ group, onPress }: { group: TaskGroup; onPress: () => void }): ReactNode {
+  const { doneCount } = countProgress(group.tasks);
+  return (
+    <ListRow
+      icon={CircleCheckBig}
+      title={group.title}
+      value={
+        <AppText variant="secondary" color="textMuted">
+          {doneCount > 1 ? `All ${doneCount} done` : 'Done'}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 type TaskListProps = { filter: TaskFilter; header: ReactElement };
+type TaskSectionsProps = TaskListProps & {
+  recentlyDoneTaskIds: readonly string[];
+  onToggle: (task: Task) => Promise<void>;
+};
 
 /** Memoized, so that the pending and success states of a check-off do not render the list again. */
 const TaskSections = memo(function TaskSections({
   filter,
   header,
+  recentlyDoneTaskIds,
   onToggle,
-}: TaskListProps & { onToggle: (task: Task) => void }): ReactNode {
+}: TaskSectionsProps): ReactNode {
   const { tasks } = useChecklist();
   const { taskSections } = useContent();
   const role = useProfileQuery()?.role ?? null;
   const statusContext = useTaskStatusContext();
-  // Sections that start unfinished stay expanded, so the last check-off does not collapse one under the thumb.
-  const [expandedSectionIds, setExpandedSectionIds] = useState(
+  // Groups that start unfinished stay expanded, so the last check-off does not collapse one under the thumb.
+  const [expandedGroupIds, setExpandedGroupIds] = useState(
     () => new Set(tasks.filter(isOpenForAnyone).map((task) => task.sectionId)),
   );
 
-  const isTaskVisible = (task: Task): boolean => matchesFilter(task, filter, role);
-  const items = groupTasksBySection(tasks, taskSections).flatMap((group) =>
-    listSectionItems(group, isTaskVisible, expandedSectionIds.has(group.id)),
-  );
-
-  function renderItem({ item }: { item: ChecklistItem }): ReactElement {
-    if (item.type === 'task') {
-      return (
-        <CardCell isFirst={item.isFirst} isLast={item.isLast}>
-          <TaskRow task={item.task} statusContext={statusContext} onToggle={onToggle} />
-        </CardCell>
-      );
-    }
-    return (
-      <View style={styles.section}>
-        {item.type === 'header' ? (
-          <SectionHeader title={item.title} detail={item.detail} />
-        ) : (
-          <RowGroup>
-            <ListRow
-              icon={CircleCheckBig}
-              title={item.title}
-              value={
-                <AppText variant="secondary" color="textMuted">
-                  {item.detail}
-                </AppText>
-              }
-              onPress={() => setExpandedSectionIds(new Set([...expandedSectionIds, item.sectionId]))}
-            />
-          </RowGroup>
-        )}
-      </View>
+  function createSection(group: TaskGroup): CardListSection<Task | TaskGroup> {
+    const visibleTasks = group.tasks.filter(
+      (task) => matchesFilter(task, filter, role) || recentlyDoneTaskIds.includes(task.id),
     );
+    const isCollapsed = !expandedGroupIds.has(group.id) && !group.tasks.some(isOpenForAnyone);
+    if (isCollapsed && visibleTasks.length > 0) return { items: [group] };
+    const { doneCount, totalCount } = countProgress(group.tasks);
+    return {
+      title: group.title,
+      titleElement: <SectionHeader title={group.title} detail={`${doneCount} of ${totalCount}`} />,
+      items: visibleTasks,
+    };
   }
 
+  const renderRow = useCallback(
+    (item: Task | TaskGroup) =>
+      'tasks' in item ? (
+        <CollapsedGroupRow
+          group={item}
+          onPress={() => setExpandedGroupIds((groupIds) => new Set([...groupIds, item.id]))}
+        />
+      ) : (
+        <TaskRow task={item} statusContext={statusContext} onToggle={onToggle} />
+      ),
+    [statusContext, onToggle],
+  );
+
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={header}
-      ListEmptyComponent={EmptyTaskList}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+    <CardList
+      sections={groupTasksBySection(tasks, taskSections).map(createSection)}
+      getKey={(item) => ('tasks' in item ? `group:${item.id}` : item.id)}
+      renderRow={renderRow}
+      initialCellCount={10}
+      header={header}
+      emptyState={<EmptyTaskList />}
     />
   );
 });
 
 export function TaskList({ filter, header }: TaskListProps): ReactNode {
-  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: filter === 'open' });
+  const { toggleTask, recentlyDoneTaskIds, blockedTaskDialog } = useTaskToggle({
+    hidesDoneTasks: filter === 'open',
+  });
   return (
     <>
-      <TaskSections filter={filter} header={header} onToggle={toggleTask} />
+      <TaskSections
+        filter={filter}
+        header={header}
+        recentlyDoneTaskIds={recentlyDoneTaskIds}
+        onToggle={toggleTask}
+      />
       {blockedTaskDialog}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xl },
-  section: { paddingTop: spacing.md },
-});

@@ -7,15 +7,15 @@ import { spacing } from '../../theme/dimensions';
 import { describeTaskStatus, type TaskStatusContext } from '../../utils/checklist/describeTaskStatus';
 import { isDeadlineNext } from '../../utils/checklist/dueStatus';
 import { isBlocked } from '../../utils/checklist/rankTasks';
-import { ASSIGNEE_LABELS, type Task } from '../../utils/checklist/task';
+import { ASSIGNEE_LABELS } from '../../utils/checklist/task';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { CheckMark } from '../ui/CheckMark';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { TaskCheckbox, type TaskCheckboxProps } from './TaskCheckbox';
 import { URGENCY_COLORS } from './urgencyColors';
 
-type TaskRowProps = { task: Task; statusContext: TaskStatusContext; onToggle: (task: Task) => void };
+type TaskRowProps = TaskCheckboxProps & { statusContext: TaskStatusContext };
 
 export const TaskRow = memo(function TaskRow({ task, statusContext, onToggle }: TaskRowProps): ReactNode {
   const isOpen = task.state === 'open';
@@ -24,16 +24,7 @@ export const TaskRow = memo(function TaskRow({ task, statusContext, onToggle }: 
   const statusColor = URGENCY_COLORS[status?.urgency ?? 'normal'];
   return (
     <View style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-label={task.title}
-        aria-checked={!isOpen}
-        onPress={() => onToggle(task)}
-        style={styles.checkbox}
-      >
-        {/* The key stops a recycled list row from animating from the previous task's state. */}
-        <CheckMark key={task.id} isChecked={!isOpen} isNotApplicable={task.state === 'na'} />
-      </Touchable>
+      <TaskCheckbox task={task} onToggle={onToggle} />
       <Touchable onPress={() => router.navigate(`/tasks/${task.id}`)} style={styles.body}>
         <View style={styles.text}>
           <AppText variant="bodyMedium" color={isOpen && !isLocked ? 'text' : 'textMuted'}>
@@ -68,7 +59,6 @@ export const TaskRow = memo(function TaskRow({ task, statusContext, onToggle }: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 60 },
-  checkbox: { width: 52, alignItems: 'center', justifyContent: 'center' },
   body: {
     flex: 1,
     flexDirection: 'row',

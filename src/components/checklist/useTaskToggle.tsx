@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useSaveTaskStateMutation } from '../../services/checklist/checklistQueries';
 import { useDependencies } from '../../services/dependencies';
 import { isBlocked } from '../../utils/checklist/rankTasks';
@@ -7,35 +7,70 @@ import { formatList } from '../../utils/text/formatList';
 import { ConfirmDialog } from '../ui/Dialog';
 import { useShowToast } from '../ui/ToastProvider';
 
-type TaskToggle = { toggleTask: (task: Task) => void; blockedTaskDialog: ReactNode };
+/** Long enough to see the check mark, and for a double tap not to hit the next task. */
+const REMOVAL_DELAY_MS = 700;
+
+type TaskToggle = {
+  /** Has a stable identity. Resolves once the write has succeeded or failed. */
+  toggleTask: (task: Task) => Promise<void>;
+  /** The tasks that the list keeps showing although they are done. */
+  recentlyDoneTaskIds: readonly string[];
+  blockedTaskDialog: ReactNode;
+};
+
+/** Resolves after the next frame is drawn, so that a synchronous write does not delay that frame. */
+function waitForNextFrame(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
 
 /**
- * Checks off or reopens a task, asking first if it is blocked. `toggleTask` has a stable identity.
- * Set `offersUndo` where a finished task leaves the list.
+ * Checks off or reopens a task, asking first if it is blocked. Set `hidesDoneTasks` where a finished task leaves
+ * the list: it then leaves after a delay, and a toast offers Undo.
  */
-export function useTaskToggle({ offersUndo }: { offersUndo: boolean }): TaskToggle {
+export function useTaskToggle({ hidesDoneTasks }: { hidesDoneTasks: boolean }): TaskToggle {
   const { haptics } = useDependencies();
   const showToast = useShowToast();
-  const { mutate: saveTaskState } = useSaveTaskStateMutation();
+  const { mutateAsync } = useSaveTaskStateMutation();
   const [blockedTask, setBlockedTask] = useState<Task | null>(null);
+  const [recentlyDoneTaskIds, setRecentlyDoneTaskIds] = useState<string[]>([]);
+
+  useEffect(() => {
+    if (recentlyDoneTaskIds.length === 0) return;
+    const timer = setTimeout(() => setRecentlyDoneTaskIds([]), REMOVAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [recentlyDoneTaskIds]);
+
+  const saveState = useCallback(
+    (task: Task, state: Task['state']) =>
+      // The query client tells the user about a rejected mutation.
+      mutateAsync({ task, state }).then(
+        () => 'saved' as const,
+        () => 'failed' as const,
+      ),
+    [mutateAsync],
+  );
 
   const completeTask = useCallback(
-    (task: Task) => {
-      const undoAction = { label: 'Undo', onPress: () => saveTaskState({ task, state: 'open' }) };
-      const offerUndo = (): void => showToast({ message: `Done: ${task.title}`, action: undoAction });
+    async (task: Task) => {
       haptics.playLightImpact();
-      saveTaskState({ task, state: 'done' }, { onSuccess: offersUndo ? offerUndo : undefined });
+      await waitForNextFrame();
+      if (hidesDoneTasks) setRecentlyDoneTaskIds((taskIds) => [...taskIds, task.id]);
+      const result = await saveState(task, 'done');
+      if (result === 'saved' && hidesDoneTasks) {
+        const action = { label: 'Undo', onPress: () => void saveState(task, 'open') };
+        showToast({ message: `Done: ${task.title}`, action });
+      }
     },
-    [haptics, offersUndo, saveTaskState, showToast],
+    [haptics, hidesDoneTasks, saveState, showToast],
   );
 
   const toggleTask = useCallback(
-    (task: Task) => {
-      if (task.state !== 'open') saveTaskState({ task, state: 'open' });
+    async (task: Task) => {
+      if (task.state !== 'open') await waitForNextFrame().then(() => saveState(task, 'open'));
       else if (isBlocked(task)) setBlockedTask(task);
-      else completeTask(task);
+      else await completeTask(task);
     },
-    [completeTask, saveTaskState],
+    [completeTask, saveState],
   );
 
   const blockedTaskDialog = blockedTask && (
@@ -45,10 +80,11 @@ export function useTaskToggle({ offersUndo }: { offersUndo: boolean }): TaskTogg
       confirmLabel="Mark done anyway"
       onConfirm={() => {
         setBlockedTask(null);
-        completeTask(blockedTask);
+        void completeTask(blockedTask);
       }}
       onCancel={() => setBlockedTask(null)}
     />
   );
-  return { toggleTask, blockedTaskDialog };
+
+  return { toggleTask, recentlyDoneTaskIds, blockedTaskDialog };
 }

@@ -10,11 +10,11 @@ import { spacing } from '../../theme/dimensions';
 import type { IsoDate } from '../../utils/calendar/isoDate';
 import type { CommunityEvent } from '../../utils/content/eventSchema';
 import { describeEventDate, getNextEventDate, groupUpcomingEvents } from '../../utils/events/eventDates';
-import { DateRow } from '../explore/DateRow';
 import { PlaceRow } from '../places/PlaceRow';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
 import { CardList } from '../ui/CardList';
+import { DateRow } from '../ui/DateRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 
@@ -58,6 +58,7 @@ export function EventList(): ReactNode {
       sections={[...groupUpcomingEvents(events, today)].map(([title, items]) => ({ title, items }))}
       getKey={(event) => event.id}
       renderRow={(event) => <EventRow event={event} today={today} />}
+      initialCellCount={6}
       header={
         <View style={styles.header}>
           <WeeklyEvents />

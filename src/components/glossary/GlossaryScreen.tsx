@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { useTextSearch } from '../../services/search/useTextSearch';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
@@ -24,7 +24,7 @@ const FILTER_OPTIONS = createOptions<CategoryFilter>({ all: 'All', military: 'Mi
 
 export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string }): ReactNode {
   const { glossary, guides } = useContent();
-  const { status } = useChecklist().household;
+  const { status } = useHousehold();
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const { results, isPending } = useTextSearch({ items: glossary, getFields: getTermSearchFields, query });
@@ -55,6 +55,7 @@ export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string })
         sections={sections}
         getKey={(term) => term.id}
         renderRow={(term) => <GlossaryRow term={term} guideId={findTermGuideId(term, guides, status)} />}
+        initialCellCount={8}
         scrollResetKey={query}
         emptyState={
           <EmptySearchState

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChecklist } from '../../services/checklist/checklistQueries';
+import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { spacing } from '../../theme/dimensions';
 import { PHASE_LABELS, STATUS_LABELS } from '../../utils/checklist/household';
@@ -20,7 +20,7 @@ import { GuideRow } from './GuideRow';
 import { LookupShortcuts } from './LookupShortcuts';
 
 export function GuidesScreen(): ReactNode {
-  const { status, phase } = useChecklist().household;
+  const { status, phase } = useHousehold();
   const guides = filterGuidesByStatus(useContent().guides, status);
   const [selectedTopic, setSelectedTopic] = useState<GuideTopic | null>(null);
 
@@ -76,6 +76,7 @@ export function GuidesScreen(): ReactNode {
         sections={visibleSections}
         getKey={(guide) => guide.id}
         renderRow={(guide) => <GuideRow guide={guide} />}
+        initialCellCount={9}
       />
     </Screen>
   );

@@ -11,11 +11,11 @@ import { spacing } from '../../theme/dimensions';
 import { formatMonth } from '../../utils/calendar/formatDate';
 import { groupItems } from '../../utils/collections/groupItems';
 import { listClosureDays, type ClosureDay } from '../../utils/holidays/listClosureDays';
-import { DateRow } from '../explore/DateRow';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { CardList } from '../ui/CardList';
 import { Chip, ChipScroller } from '../ui/Chip';
+import { DateRow } from '../ui/DateRow';
 import { EmptyState } from '../ui/EmptyState';
 import { createOptions } from '../ui/options';
 import { SourceNote } from '../ui/SourceNote';
@@ -65,6 +65,7 @@ export function HolidayCalendar(): ReactNode {
       sections={[...daysByMonth].map(([title, items]) => ({ title, items }))}
       getKey={({ date, country, name }) => `${date}:${country}:${name}`}
       renderRow={(day) => <ClosureDayRow day={day} />}
+      initialCellCount={8}
       header={
         <View style={styles.header}>
           <ChipScroller>

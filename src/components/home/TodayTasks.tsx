@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { HOME_TASK_COUNT } from '../../config/checklistLimits';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { listDueTasks, listUpcomingTasks } from '../../utils/checklist/rankTasks';
+import type { Task } from '../../utils/checklist/task';
 import { TaskRow } from '../checklist/TaskRow';
 import { useTaskStatusContext } from '../checklist/useTaskStatusContext';
 import { useTaskToggle } from '../checklist/useTaskToggle';
@@ -15,10 +16,14 @@ import { Section } from '../ui/Section';
 export function TodayTasks(): ReactNode {
   const { tasks } = useChecklist();
   const statusContext = useTaskStatusContext();
-  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: true });
+  const { toggleTask, recentlyDoneTaskIds, blockedTaskDialog } = useTaskToggle({ hidesDoneTasks: true });
   const [isExpanded, setIsExpanded] = useState(false);
-  const dueTasks = listDueTasks(tasks, statusContext.today);
-  const listedTasks = dueTasks.length > 0 ? dueTasks : listUpcomingTasks(tasks, statusContext.today);
+  // A task that was just checked off is ranked as open, so that it keeps its position.
+  const rankedTasks = tasks.map((task): Task =>
+    recentlyDoneTaskIds.includes(task.id) ? { ...task, state: 'open' } : task,
+  );
+  const dueTasks = listDueTasks(rankedTasks, statusContext.today);
+  const listedTasks = dueTasks.length > 0 ? dueTasks : listUpcomingTasks(rankedTasks, statusContext.today);
 
   if (listedTasks.length === 0) {
     return (
@@ -39,6 +44,9 @@ export function TodayTasks(): ReactNode {
   }
 
   const visibleCount = isExpanded ? Math.max(dueTasks.length, HOME_TASK_COUNT) : HOME_TASK_COUNT;
+  const visibleTasks = listedTasks
+    .slice(0, visibleCount)
+    .flatMap(({ id }) => tasks.filter((task) => task.id === id));
   const hiddenDueCount = dueTasks.length - visibleCount;
   return (
     <Section
@@ -50,7 +58,7 @@ export function TodayTasks(): ReactNode {
       }
     >
       <RowGroup>
-        {listedTasks.slice(0, visibleCount).map((task) => (
+        {visibleTasks.map((task) => (
           <TaskRow key={task.id} task={task} statusContext={statusContext} onToggle={toggleTask} />
         ))}
       </RowGroup>

@@ -59,6 +59,7 @@ export function MapPlaceList({
         sections={[{ items: places }]}
         getKey={(place) => place.id}
         renderRow={(place) => <PlaceRow place={place} userPosition={userPosition} />}
+        initialCellCount={3}
         header={notice ? <View style={styles.notice}>{notice}</View> : undefined}
         emptyState={<Button label="Back to Kaiserslautern" variant="secondary" onPress={onResetCamera} />}
       />

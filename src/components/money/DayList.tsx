@@ -14,26 +14,34 @@ type Day<Item> = readonly [date: IsoDate, items: Item[]];
 type DayListProps<Item> = {
   days: readonly Day<Item>[];
   header: ReactNode;
-  getItemKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactNode;
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
 };
+
+type DayHeaderProps = { date: IsoDate; today: IsoDate; items: readonly Money[] };
+
+function DayHeader({ date, today, items }: DayHeaderProps): ReactNode {
+  return <SectionHeader title={formatMediumDate(date, today)} detail={formatTotals(sumByCurrency(items))} />;
+}
 
 /** A virtualized list of amounts by day, with each day's total per currency. */
 export function DayList<Item extends Money>({
   days,
   header,
-  getItemKey,
-  renderItem,
+  getKey,
+  renderRow,
 }: DayListProps<Item>): ReactNode {
   const today = useToday();
   return (
     <CardList
-      sections={days.map(([date, items]) => ({ title: date, items }))}
-      getKey={getItemKey}
-      renderRow={renderItem}
-      renderTitle={(date, items) => (
-        <SectionHeader title={formatMediumDate(date, today)} detail={formatTotals(sumByCurrency(items))} />
-      )}
+      sections={days.map(([date, items]) => ({
+        title: date,
+        titleElement: <DayHeader date={date} today={today} items={items} />,
+        items,
+      }))}
+      getKey={getKey}
+      renderRow={renderRow}
+      initialCellCount={7}
       header={<View style={styles.header}>{header}</View>}
       hasFloatingButton
     />

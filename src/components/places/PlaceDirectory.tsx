@@ -74,6 +74,7 @@ export function PlaceDirectory({ filter, onFilterChange }: PlaceDirectoryProps):
       sections={sections}
       getKey={(place) => place.id}
       renderRow={(place) => <PlaceRow place={place} userPosition={userPosition} />}
+      initialCellCount={7}
       emptyState={
         isPending ? undefined : (
           <EmptyState {...emptyStateContent} action={{ label: 'Show all places', onPress: showAllPlaces }} />

@@ -25,6 +25,10 @@ function EntryRow({ entry }: { entry: ReceiptEntry }): ReactNode {
   );
 }
 
+function renderEntryRow(entry: ReceiptEntry): ReactNode {
+  return <EntryRow entry={entry} />;
+}
+
 export function ReceiptLog(): ReactNode {
   const context = useClaimContext();
   const { entriesByDate, today } = context;
@@ -55,8 +59,8 @@ export function ReceiptLog(): ReactNode {
           )}
         </>
       }
-      getItemKey={({ receipt, nightIndex }) => `${receipt.id}-${nightIndex}`}
-      renderItem={(entry) => <EntryRow entry={entry} />}
+      getKey={({ receipt, nightIndex }) => `${receipt.id}-${nightIndex}`}
+      renderRow={renderEntryRow}
     />
   );
 }

@@ -58,6 +58,7 @@ export function SearchScreen({ initialQuery = '' }: { initialQuery?: string }): 
         sections={hasQuery ? [{ title: 'Best matches', items: results }] : []}
         getKey={({ kind, record }) => `${kind}:${record.id}`}
         renderRow={(item) => <SearchResultRow item={item} />}
+        initialCellCount={10}
         scrollResetKey={query}
         emptyState={emptyState}
       />

@@ -8,10 +8,12 @@ import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 
 export function TaskActions({ task }: { task: Task }): ReactNode {
-  const { toggleTask, blockedTaskDialog } = useTaskToggle({ offersUndo: false });
+  const { toggleTask, blockedTaskDialog } = useTaskToggle({ hidesDoneTasks: false });
   const saveTaskStateMutation = useSaveTaskStateMutation();
   if (task.state !== 'open')
-    return <Button label="Reopen task" icon={Undo2} variant="secondary" onPress={() => toggleTask(task)} />;
+    return (
+      <Button label="Reopen task" icon={Undo2} variant="secondary" onPress={() => void toggleTask(task)} />
+    );
   return (
     <>
       <ButtonPair
@@ -22,7 +24,7 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
             onPress={() => saveTaskStateMutation.mutate({ task, state: 'na' })}
           />
         }
-        primary={<Button label="Mark done" icon={Check} onPress={() => toggleTask(task)} />}
+        primary={<Button label="Mark done" icon={Check} onPress={() => void toggleTask(task)} />}
       />
       {blockedTaskDialog}
     </>

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 
@@ -11,13 +11,15 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   );
 }
 
-type CardCellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type CardCellProps = { isFirst: boolean; isLast: boolean; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** One row's slice of a card, for virtualized lists, where a card cannot be a single view. */
-export function CardCell({ isFirst, isLast, children }: CardCellProps): ReactNode {
+export function CardCell({ isFirst, isLast, style, children }: CardCellProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>{children}</View>
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, style]}>
+      {children}
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { CardList } from '../../../src/components/ui/CardList';
 import content from '../../../src/config/contentBundle.json';
-import { limitListHeight } from '../../support/limitListHeight';
+import { listViewport } from '../../support/listViewport';
 import {
   advanceTime,
   createTestDependencies,
@@ -11,9 +11,8 @@ import {
 } from '../../support/renderApp';
 
 const MAP_ROUTE = '/explore?section=map';
-const PHONE_LIST_HEIGHT = 600;
 
-beforeEach(() => limitListHeight(PHONE_LIST_HEIGHT));
+listViewport.cellCount = 12;
 
 async function openRoute(route, { now = undefined, configure = (_dependencies) => {} } = {}) {
   const dependencies = await createTestDependencies({ household: {}, now });

@@ -8,9 +8,9 @@ import { useIsLargeText } from '../../theme/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 import { formatWeekday } from '../../utils/calendar/formatDate';
 import type { IsoDate } from '../../utils/calendar/isoDate';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 type DateRowProps = {
   /** Null for an item without a known day. */
