@@ -160,7 +160,7 @@ test('an Army family leaves on 40 days’ notice with a lease, internet, gym and
     await openPreview(page, '/', { now: '2027-05-31T08:00+02:00' });
     await expect(findRow(page, 'Cancel internet')).toContainText('Deliver today');
     await clickButton(page, 'Dates');
-    await clickButton(page, /Cancel internet.*Last day to hand-deliver · Today/);
+    await clickButton(page, /Cancel internet.*Last day to deliver · Today/);
     await clickButton(page, 'Mark as sent');
 
     await expectTimeline(page, { Sent: 'Mon, May 31', 'Contract ends': 'Wed, Jun 30' });

@@ -20,13 +20,19 @@ export function SentStatusBanner({ letter, today }: { letter: SentLetter; today:
       />
     );
   }
+  const { arriveByDate } = letter.snapshot;
+  // A follow-up does not replace a lost notice, so this advice takes precedence while its date is ahead.
+  const redeliveryAdvice =
+    arriveByDate !== null && arriveByDate >= today
+      ? `If you can’t prove that it arrived, deliver it again by ${formatLongDate(arriveByDate, today)}.`
+      : null;
   if (isFollowUpDue(letter, today)) {
     return (
       <Banner
         icon={MailWarning}
         tone="accent"
         title={`No confirmation after ${countDaysBetween(letter.sentDate, today)} days.`}
-        message="Ask again. We wrote the reminder for you."
+        message={redeliveryAdvice ?? 'Ask again. We wrote the reminder for you.'}
         action={{
           label: 'Send a follow-up',
           onPress: () => router.navigate(`/letters/follow-up/${letter.id}`),
@@ -34,10 +40,8 @@ export function SentStatusBanner({ letter, today }: { letter: SentLetter; today:
       />
     );
   }
-  const { arriveByDate } = letter.snapshot;
   const message =
-    arriveByDate !== null && arriveByDate >= today
-      ? `If you can’t prove that it arrived, deliver it again by ${formatLongDate(arriveByDate, today)}.`
-      : `If none comes by ${formatLongDate(calculateFollowUpDueDate(letter), today)}, we’ll suggest a follow-up.`;
+    redeliveryAdvice ??
+    `If none comes by ${formatLongDate(calculateFollowUpDueDate(letter), today)}, we’ll suggest a follow-up.`;
   return <Banner icon={Hourglass} title="Waiting for their confirmation." message={message} />;
 }

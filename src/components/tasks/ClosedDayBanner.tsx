@@ -6,9 +6,9 @@ import type { IsoDate } from '../../utils/calendar/isoDate';
 import { describeClosedDueDate } from '../../utils/checklist/describeClosedDueDate';
 import { Banner } from '../ui/Banner';
 
-type ClosedDayBannerProps = { dueDate: IsoDate; notBeforeDate?: IsoDate | null };
+type ClosedDayBannerProps = { dueDate: IsoDate; earliestDate?: IsoDate | null };
 
-export function ClosedDayBanner({ dueDate, notBeforeDate }: ClosedDayBannerProps): ReactNode {
-  const notice = describeClosedDueDate(dueDate, useToday(), useContent().holidays, notBeforeDate);
+export function ClosedDayBanner({ dueDate, earliestDate }: ClosedDayBannerProps): ReactNode {
+  const notice = describeClosedDueDate(dueDate, useToday(), useContent().holidays, earliestDate);
   return notice && <Banner icon={CalendarOff} {...notice} />;
 }

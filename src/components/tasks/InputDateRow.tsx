@@ -34,8 +34,10 @@ export function InputDateRow({
 
   function clearDate(): void {
     const undoAction = { label: 'Undo', onPress: () => saveInputDate({ inputField: id, date }) };
-    saveInputDate({ inputField: id, date: null });
-    showToast({ message: `${label} cleared`, action: undoAction });
+    saveInputDate(
+      { inputField: id, date: null },
+      { onSuccess: () => showToast({ message: `${label} cleared`, action: undoAction }) },
+    );
   }
 
   return (

@@ -53,9 +53,7 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
           />
         ))}
       </RowGroup>
-      {isOpen && nextDate !== null && (
-        <ClosedDayBanner dueDate={nextDate} notBeforeDate={task.notBeforeDate} />
-      )}
+      {isOpen && nextDate !== null && <ClosedDayBanner dueDate={nextDate} earliestDate={task.earliestDate} />}
     </>
   );
 }

@@ -206,6 +206,12 @@ describe('preview', () => {
 });
 
 describe('sent letters', () => {
+  test('advises a second delivery while the last day is ahead, also once a follow-up is due', async () => {
+    await openSeededLetter({ templateId: 'lease', status: 'sent', sentOffsetDays: -14 });
+
+    expect(screen.getByText(/deliver it again by/)).toBeOnTheScreen();
+  });
+
   test('keeps the printed end date if the letter is marked as sent after its deadline', async () => {
     const { database, clock } = await openSeededLetter({ templateId: 'lease' });
     await pressButton('Print');

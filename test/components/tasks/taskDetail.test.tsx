@@ -24,6 +24,12 @@ test('names the last open day before a Sunday deadline', async () => {
   expect(screen.getByText('That’s a Sunday. Go by Fri, May 28.')).toBeOnTheScreen();
 });
 
+test('does not advise a day before a Saturday arrival', async () => {
+  await renderTask('sign-in-with-unit', { keyDate: '2027-06-12' });
+
+  expect(screen.getByText(/Fri, June 11 would be too early/)).toBeOnTheScreen();
+});
+
 test('shows the days of the housing briefing', async () => {
   await renderTask('view-housing-briefing');
 
