@@ -62,7 +62,7 @@ function EmergencyTips(): ReactNode {
 
 function CollapsedSources({ sourceIds }: { sourceIds: string[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (isExpanded) return <SourceNote sourceIds={[...new Set(sourceIds)]} />;
+  if (isExpanded) return <SourceNote sourceIds={sourceIds} />;
   return <Button label="Show sources" variant="text" onPress={() => setIsExpanded(true)} />;
 }
 

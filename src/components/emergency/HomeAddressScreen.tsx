@@ -15,21 +15,21 @@ const EMPTY_ADDRESS: HomeAddress = { street: '', postalCode: '', city: '' };
 
 function HomeAddressForm(): ReactNode {
   const savedAddress = usePreferenceQuery(homeAddressPreference);
-  const saveAddress = useSavePreferenceMutation(homeAddressPreference);
+  const saveAddressMutation = useSavePreferenceMutation(homeAddressPreference);
   const showToast = useShowToast();
   const form = useSheetForm({
     initialValues: savedAddress ?? EMPTY_ADDRESS,
     validate: validateHomeAddress,
-    onSave: (address) => saveAddress.mutateAsync(normalizeHomeAddress(address)),
+    onSave: (address) => saveAddressMutation.mutateAsync(normalizeHomeAddress(address)),
   });
 
   function removeAddress(): void {
-    saveAddress.mutate(null, {
+    saveAddressMutation.mutate(null, {
       onSuccess() {
         form.finishForm();
         showToast({
           message: 'Address removed',
-          action: { label: 'Undo', onPress: () => saveAddress.mutate(savedAddress) },
+          action: { label: 'Undo', onPress: () => saveAddressMutation.mutate(savedAddress) },
         });
       },
     });

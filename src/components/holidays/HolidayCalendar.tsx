@@ -10,6 +10,7 @@ import { tones, type Tone } from '../../theme/colors';
 import { spacing } from '../../theme/dimensions';
 import { formatMonth } from '../../utils/calendar/formatDate';
 import { groupItems } from '../../utils/collections/groupItems';
+import { HOLIDAY_LABELS } from '../../utils/holidays/formatHolidayTitle';
 import { listClosureDays, type ClosureDay } from '../../utils/holidays/listClosureDays';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -24,8 +25,8 @@ type CountryFilter = ClosureDay['country'] | 'all';
 
 const FILTER_OPTIONS = createOptions<CountryFilter>({ all: 'All', DE: 'German', US: 'US federal' });
 const COUNTRY_STYLES = {
-  DE: { label: 'German holiday', tone: 'warning', icon: Store },
-  US: { label: 'US federal holiday', tone: 'primary', icon: Building },
+  DE: { label: HOLIDAY_LABELS.DE, tone: 'warning', icon: Store },
+  US: { label: HOLIDAY_LABELS.US, tone: 'primary', icon: Building },
 } as const;
 
 function getDayStyle({ scope, country }: ClosureDay): { label: string; tone: Tone } {

@@ -39,7 +39,7 @@ function TypicalHours(): ReactNode {
           />
         ))}
       </RowGroup>
-      <SourceNote sourceIds={[...new Set(typicalHours.flatMap(({ sourceIds }) => sourceIds))]} />
+      <SourceNote sourceIds={typicalHours.flatMap(({ sourceIds }) => sourceIds)} />
     </>
   );
 }

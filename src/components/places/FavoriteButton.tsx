@@ -5,14 +5,14 @@ import { Chip } from '../ui/Chip';
 
 export function FavoriteButton({ placeId }: { placeId: string }): ReactNode {
   const isFavorite = useFavoritePlaceIdsQuery().includes(placeId);
-  const saveFavorite = useSaveFavoriteMutation();
+  const saveFavoriteMutation = useSaveFavoriteMutation();
   return (
     <Chip
       role="checkbox"
       icon={Heart}
       label="Favorite"
       isSelected={isFavorite}
-      onPress={() => saveFavorite.mutate({ placeId, isFavorite: !isFavorite })}
+      onPress={() => saveFavoriteMutation.mutate({ placeId, isFavorite: !isFavorite })}
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContent } from '../../services/content/contentQueries';
-import { useMinuteTimestampMs } from '../../services/time/useClockValue';
+import { useGermanToday } from '../../services/time/useClockValue';
 import { spacing } from '../../theme/dimensions';
 import { formatWeekday } from '../../utils/calendar/formatDate';
 import { getWeekdayIndex, listConsecutiveDates } from '../../utils/calendar/isoDate';
-import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClock';
 import type { Place } from '../../utils/content/placeSchema';
 import { findClosureReason } from '../../utils/places/openingStatus';
 import { formatTimeRange, parseWeeklyHours } from '../../utils/places/weeklyHours';
@@ -16,7 +15,7 @@ import { Section } from '../ui/Section';
 /** The hours of the next seven days, with holidays applied. Renders nothing if the hours are unknown. */
 export function PlaceHours({ place }: { place: Place }): ReactNode {
   const { holidays } = useContent();
-  const today = convertToWallClock(useMinuteTimestampMs(), germanTimeZone).date;
+  const today = useGermanToday();
   const weeklyHours = parseWeeklyHours(place.hours);
   if (!weeklyHours) return null;
 

@@ -33,14 +33,14 @@ type PositionRequest = {
 export function usePositionRequest(): PositionRequest {
   const { linkOpener } = useDependencies();
   const userPosition = useUserPositionQuery();
-  const request = useRequestPositionMutation();
-  const failure = userPosition ? undefined : request.data?.failure;
+  const requestMutation = useRequestPositionMutation();
+  const failure = userPosition ? undefined : requestMutation.data?.failure;
   const settingsAction = { label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() };
   return {
     userPosition,
-    isLocating: request.isPending,
+    isLocating: requestMutation.isPending,
     requestPosition(onFound) {
-      request.mutate(undefined, { onSuccess: ({ position }) => position && onFound(position) });
+      requestMutation.mutate(undefined, { onSuccess: ({ position }) => position && onFound(position) });
     },
     failureBanner: failure && (
       <Banner

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useHousehold } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import type { Task } from '../../utils/checklist/task';
+import { filterGuidesByStatus } from '../../utils/guides/selectGuides';
 import { joinDetails } from '../../utils/text/joinDetails';
 import { GuideRow } from '../guides/GuideRow';
 import { PlaceRow } from '../places/PlaceRow';
@@ -15,8 +16,8 @@ export function TaskResources({ task }: { task: Task }): ReactNode {
   const content = useContent();
   const { status } = useHousehold();
   const places = content.places.filter((place) => task.template?.placeIds.includes(place.id));
-  const guides = content.guides.filter(
-    (guide) => guide.taskIds.includes(task.id) && guide.statuses.includes(status),
+  const guides = filterGuidesByStatus(content.guides, status).filter(({ taskIds }) =>
+    taskIds.includes(task.id),
   );
   const appointmentParams = { title: task.title, placeId: places.length === 1 ? places[0]?.id : undefined };
   return (

@@ -18,11 +18,19 @@ type DateRowProps = {
   tone: Tone;
   title: string;
   onPress?: () => void;
+  accessibilityLabel?: string;
   children: ReactNode;
 };
 
 /** A list row that starts with a tile of the weekday and the day of the month. Large text stacks below it. */
-export function DateRow({ date, tone, title, onPress, children }: DateRowProps): ReactNode {
+export function DateRow({
+  date,
+  tone,
+  title,
+  onPress,
+  accessibilityLabel,
+  children,
+}: DateRowProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
@@ -60,7 +68,7 @@ export function DateRow({ date, tone, title, onPress, children }: DateRowProps):
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
       {content}
       <Icon icon={ChevronRight} color="control" />
     </Touchable>
@@ -76,7 +84,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   tile: {
-    width: 48,
+    minWidth: 48,
+    paddingHorizontal: spacing.xs,
     minHeight: 52,
     alignSelf: 'flex-start',
     alignItems: 'center',

@@ -31,10 +31,12 @@ function SourceRow({ source }: { source: Source }): ReactNode {
   );
 }
 
-/** Lists a content item's sources with publisher, title and date. */
+/** Lists each cited source once, with publisher, title and date. */
 export function SourceNote({ sourceIds }: { sourceIds: readonly string[] }): ReactNode {
   const { sources } = useContent();
-  const citedSources = sourceIds.flatMap((sourceId) => sources.find(({ id }) => id === sourceId) ?? []);
+  const citedSources = [...new Set(sourceIds)].flatMap(
+    (sourceId) => sources.find(({ id }) => id === sourceId) ?? [],
+  );
   return (
     <View>
       {citedSources.map((source) => (

@@ -25,7 +25,7 @@ export function WhichBinScreen({ initialQuery = '' }: { initialQuery?: string })
   });
 
   const hasQuery = query.trim() !== '';
-  const sourceIds = [...new Set(results.flatMap((entry) => entry.bin.sourceIds))];
+  const sourceIds = results.flatMap((entry) => entry.bin.sourceIds);
 
   return (
     <Screen header={<DetailHeader title="Which bin?" />}>

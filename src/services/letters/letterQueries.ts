@@ -1,16 +1,13 @@
 import { useMemo } from 'react';
-import type { IsoDate } from '../../utils/calendar/isoDate';
-import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClock';
 import type { Letter } from '../../utils/letters/letter';
 import { createNoticeCalendar, type NoticeCalendar } from '../../utils/letters/letterSchedule';
 import { summarizeLetters, type LetterSummary } from '../../utils/letters/summarizeLetter';
 import { useContent } from '../content/contentQueries';
 import { useDatabaseMutation, type DatabaseMutation } from '../database/useDatabaseMutation';
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
-import type { Clock } from '../device/clock';
 import { homeAddressPreference } from '../preferences/homeAddressPreference';
 import { getPreferenceQueryKey } from '../preferences/preferenceQueries';
-import { useClockValue } from '../time/useClockValue';
+import { useGermanToday } from '../time/useClockValue';
 import { rememberedValuesPreference, saveDraftEdit, type DraftEdit } from './draftEditing';
 import {
   deleteLetter,
@@ -24,14 +21,10 @@ import {
 
 const lettersQueryKey = ['letters'];
 
-function getGermanDate(clock: Clock): IsoDate {
-  return convertToWallClock(clock.getTimestampMs(), germanTimeZone).date;
-}
-
 /** Deadlines pass at German midnight, wherever the phone is. */
 export function useNoticeCalendar(): NoticeCalendar {
   const { holidays } = useContent();
-  const today = useClockValue(getGermanDate);
+  const today = useGermanToday();
   return useMemo(() => createNoticeCalendar(holidays, today), [holidays, today]);
 }
 
@@ -39,11 +32,13 @@ export function useLettersQuery(): Letter[] {
   return useDatabaseQuery(lettersQueryKey, listLetters);
 }
 
+/** A query, so that Home, the agenda and the reminders share one calculation of the notice dates. */
 export function useLetterSummaries(): LetterSummary[] {
-  const letters = useLettersQuery();
-  const templates = useContent().letters;
+  const content = useContent();
   const calendar = useNoticeCalendar();
-  return useMemo(() => summarizeLetters(letters, templates, calendar), [letters, templates, calendar]);
+  return useDatabaseQuery([...lettersQueryKey, 'summaries', content.version, calendar.today], (database) =>
+    summarizeLetters(listLetters(database), content.letters, calendar),
+  );
 }
 
 export function useSaveDraftEditMutation(): DatabaseMutation<DraftEdit> {

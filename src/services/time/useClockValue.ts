@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { MILLISECONDS_PER_MINUTE, type IsoDate } from '../../utils/calendar/isoDate';
+import { convertToWallClock, germanTimeZone } from '../../utils/calendar/wallClock';
 import { useDependencies } from '../dependencies';
 import { getToday, type Clock } from '../device/clock';
 
@@ -31,6 +32,11 @@ export function useClockValue<Value extends string | number>(readValue: (clock: 
 /** The phone's calendar date. It advances at midnight and after a time zone change. */
 export function useToday(): IsoDate {
   return useClockValue(getToday);
+}
+
+/** The calendar date in Germany, wherever the phone is. */
+export function useGermanToday(): IsoDate {
+  return useClockValue((clock) => convertToWallClock(clock.getTimestampMs(), germanTimeZone).date);
 }
 
 /** The current timestamp, truncated to the minute. */
