@@ -26,5 +26,6 @@ export type TextVariant = keyof typeof typography;
 /** Text follows the system size up to 200%. Large titles and tab labels grow less, as the system's own do. */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= typography.countdown.fontSize || fontSize <= typography.tabLabel.fontSize) return 1.15;
-  return fontSize >= typography.subtitle.fontSize ? 1.35 : 2;
+  if (fontSize >= typography.title.fontSize) return 1.35;
+  return fontSize >= typography.subtitle.fontSize ? 1.65 : 2;
 }

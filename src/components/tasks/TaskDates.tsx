@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChecklist } from '../../services/checklist/checklistQueries';
 import { useContent } from '../../services/content/contentQueries';
 import { useToday } from '../../services/time/useClockValue';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { formatMediumDate } from '../../utils/calendar/formatDate';
 import { isDeadlineNext } from '../../utils/checklist/dueStatus';
 import { listTaskDateRows } from '../../utils/checklist/listTaskDateRows';
@@ -18,6 +19,7 @@ import { RenewalRow } from './RenewalRow';
 
 export function TaskDates({ task }: { task: Task }): ReactNode {
   const { household, inputDates } = useChecklist();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const inputField = useContent().inputFields.find(({ id }) => id === task.template?.inputField);
   const inputDate = inputField ? (inputDates[inputField.id] ?? null) : null;
@@ -40,7 +42,7 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
             onPress={isKeyDateMissing ? () => router.navigate('/forms/move') : undefined}
             value={
               date !== null && (
-                <View style={styles.date}>
+                <View style={[styles.date, !isLargeText && styles.rightAligned]}>
                   <AppText variant="bodyStrong">{formatMediumDate(date, today)}</AppText>
                   {status && (
                     <AppText variant="secondaryStrong" color={URGENCY_COLORS[status.urgency]}>
@@ -58,4 +60,4 @@ export function TaskDates({ task }: { task: Task }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ date: { alignItems: 'flex-end', maxWidth: '100%' } });
+const styles = StyleSheet.create({ date: { maxWidth: '100%' }, rightAligned: { alignItems: 'flex-end' } });

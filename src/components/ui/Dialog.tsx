@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -18,6 +19,7 @@ type DialogProps = { title: string; message?: string; onDismiss: () => void; chi
 /** Open for as long as it is mounted. It has no animation, which would outlast DISMISSAL_DELAY_MS. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const styles = useStyles();
+  const paddingStyle = useIsLargeText() && styles.narrowPadding;
   return (
     <Modal
       transparent
@@ -28,11 +30,11 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
     >
       <ScrollView
         style={styles.scrim}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, paddingStyle]}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View onAccessibilityEscape={onDismiss} style={styles.dialog}>
+        <View onAccessibilityEscape={onDismiss} style={[styles.dialog, paddingStyle]}>
           <AppText role="heading" variant="subtitle">
             {title}
           </AppText>
@@ -90,5 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrowPadding: { paddingHorizontal: spacing.md },
   body: { gap: spacing.sm, marginTop: spacing.md },
 }));

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -18,14 +19,19 @@ type EmptyStateProps = {
 
 export function EmptyState({ icons, title, message, action, secondaryAction }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [leftIcon, centerIcon, rightIcon] = icons;
   return (
-    <View style={styles.container}>
-      <View style={styles.picture}>
-        <IconTile icon={leftIcon} tone="accent" size={60} style={styles.leftTile} />
-        <IconTile icon={centerIcon} size={88} style={styles.centerTile} />
-        <IconTile icon={rightIcon} tone="warning" size={60} style={styles.rightTile} />
-      </View>
+    <View style={[styles.container, isLargeText && styles.largeTextContainer]}>
+      {isLargeText ? (
+        <IconTile icon={centerIcon} size={52} />
+      ) : (
+        <View style={styles.picture}>
+          <IconTile icon={leftIcon} tone="accent" size={60} style={styles.leftTile} />
+          <IconTile icon={centerIcon} size={88} style={styles.centerTile} />
+          <IconTile icon={rightIcon} tone="warning" size={60} style={styles.rightTile} />
+        </View>
+      )}
       <AppText role="heading" variant="subtitle" isCentered>
         {title}
       </AppText>
@@ -47,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  largeTextContainer: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   picture: { flexDirection: 'row', alignItems: 'flex-end', marginBottom: spacing.lg },
   leftTile: { borderRadius: radii.card, transform: [{ rotate: '-10deg' }] },
   centerTile: {

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../theme/dimensions';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
@@ -29,23 +30,27 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 
 type DetailHeaderProps = { title?: string; actions?: ReactNode; isSheet?: boolean };
 
-/** The header of a pushed screen or a sheet: Back or Close, a centered title, and icon buttons. */
+/**
+ * The header of a pushed screen or a sheet: Back or Close, a title, and icon buttons. It does not scroll, so with
+ * large text its title grows less than the content.
+ */
 export const DetailHeader = memo(function DetailHeader({
   title,
   actions,
   isSheet = false,
 }: DetailHeaderProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <HeaderBar>
       {isSheet ? <IconButton icon={X} label="Close" onPress={navigateBack} /> : <BackButton />}
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="bodyStrong" isCentered>
+          <AppText role="heading" variant={isLargeText ? 'badge' : 'bodyStrong'} isCentered={!isLargeText}>
             {title}
           </AppText>
         ) : null}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, !isLargeText && styles.centeringActions]}>{actions}</View>
     </HeaderBar>
   );
 });
@@ -60,5 +65,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE + 2 * spacing.sm,
   },
   title: { flex: 1 },
-  actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  centeringActions: { minWidth: MIN_TOUCH_SIZE },
 });

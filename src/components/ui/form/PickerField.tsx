@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../services/time/useClockValue';
 import { spacing } from '../../../theme/dimensions';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { formatLongDate } from '../../../utils/calendar/formatDate';
 import { formatClockTime } from '../../../utils/calendar/wallClock';
 import { AppText } from '../AppText';
@@ -32,6 +33,7 @@ export const PickerField = memo(function PickerField({
   ...fieldProps
 }: PickerFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const { label, errorMessage } = fieldProps;
   const { openPicker, picker } = useDateTimePicker({ title: label, mode, value, onChange });
@@ -41,7 +43,7 @@ export const PickerField = memo(function PickerField({
     <Field {...fieldProps}>
       <View style={[fieldStyles.box, styles.box, errorMessage !== undefined && fieldStyles.invalidBox]}>
         <Touchable aria-label={`${label}: ${valueText}`} onPress={openPicker} style={styles.button}>
-          <Icon icon={mode === 'date' ? Calendar : Clock} color="primary" />
+          {!isLargeText && <Icon icon={mode === 'date' ? Calendar : Clock} color="primary" />}
           <AppText color={value === null ? 'textMuted' : 'text'} style={fieldStyles.flexibleText}>
             {valueText}
           </AppText>
