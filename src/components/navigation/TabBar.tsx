@@ -30,6 +30,14 @@ type TabButtonProps = Pick<BottomTabBarProps, 'navigation'> & {
 const TabButton = memo(function TabButton({ navigation, tab, isSelected }: TabButtonProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textMuted';
+
+  function selectTab(): void {
+    const route = navigation.getState().routes.find(({ name }) => name === tab.routeName);
+    // A list in the tab that is already selected scrolls to the top on this event.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(tab.routeName, route?.params);
+  }
+
   return (
     <Touchable
       // VoiceOver has no trait for the tab role.
@@ -38,7 +46,7 @@ const TabButton = memo(function TabButton({ navigation, tab, isSelected }: TabBu
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.title}
-      onPress={() => navigation.navigate(tab.routeName, undefined, { merge: true })}
+      onPress={selectTab}
       style={styles.tab}
     >
       <Icon icon={tab.icon} color={color} size={24} />

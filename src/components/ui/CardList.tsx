@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
@@ -85,6 +86,7 @@ export function CardList<Item>({
   emptyState,
 }: CardListProps<Item>): ReactNode {
   const listRef = useRef<FlatList<Cell<Item>>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

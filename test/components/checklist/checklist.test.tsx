@@ -39,6 +39,16 @@ describe('check-off', () => {
     expect(screen.getByLabelText(UNBLOCKED_TITLE)).toBeChecked();
   });
 
+  test('draws the check mark before the write', async () => {
+    await renderChecklist();
+
+    fireEvent.press(screen.getByLabelText(UNBLOCKED_TITLE));
+
+    expect(screen.getByLabelText(UNBLOCKED_TITLE)).toBeChecked();
+    expect(screen.getByText(/^0 of \d+ done$/)).toBeOnTheScreen();
+    await advanceTime();
+  });
+
   test('plays one haptic', async () => {
     const { haptics } = await renderChecklist();
 

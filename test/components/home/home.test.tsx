@@ -12,6 +12,13 @@ import {
 } from '../../support/renderApp';
 import { getTaskTitle } from '../../support/taskTitles';
 
+async function checkOffFirstTask() {
+  await renderApp(await createTestDependencies({ household: {} }));
+  const title = screen.getAllByRole('checkbox')[0].props.accessibilityLabel;
+  await pressControl('checkbox', title);
+  return title;
+}
+
 describe('Home', () => {
   test('turns to arrival day at midnight without a restart', async () => {
     await renderApp(
@@ -40,10 +47,23 @@ describe('Home', () => {
     expect(screen.getByLabelText('35 days to go')).toBeOnTheScreen();
   });
 
+  test('keeps a checked task in its position at first', async () => {
+    await checkOffFirstTask();
+
+    expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+  });
+
+  test('removes a checked task after 700 ms', async () => {
+    const title = await checkOffFirstTask();
+
+    await advanceTime(700);
+
+    expect(screen.queryByLabelText(title)).toBeNull();
+  });
+
   test('Undo returns a checked task to the list', async () => {
-    await renderApp(await createTestDependencies({ household: {} }));
-    const title = screen.getAllByRole('checkbox')[0].props.accessibilityLabel;
-    await pressControl('checkbox', title);
+    const title = await checkOffFirstTask();
+    await advanceTime(700);
 
     await pressButton('Undo');
 

@@ -38,3 +38,12 @@ test('recovers from a render error through the retry button', async () => {
 
   expect(screen.getByText('Guten Morgen')).toBeOnTheScreen();
 });
+
+test('returns to the section that a tab last showed', async () => {
+  await renderApp(await createTestDependencies({ household: {} }), '/money?section=receipts');
+  await pressButton('Home tab');
+
+  await pressButton('Money tab');
+
+  expect(screen.getByRole('tab', { name: 'Receipts' })).toBeSelected();
+});
