@@ -10,8 +10,9 @@ const stateMessageSchema = v.object({
   version: v.literal(MESSAGE_VERSION),
   deviceId: v.string(),
   nickname: v.string(),
+  /** Covers the sender's whole table. */
   digest: v.string(),
-  /** The sender's whole table, or empty to acknowledge that both tables are equal. */
+  /** The entries that the receiver has not acknowledged. Empty if both tables are equal. */
   entries: v.array(
     v.object({ key: v.string(), value: v.string(), hlc: v.pipe(v.number(), v.safeInteger()) }),
   ),

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { seedPartner } from '../../../dev/samples/pairing';
 import { QrCode } from '../../../src/components/pairing/QrCode';
 import { writeEntry } from '../../../src/services/checklist/entryRepository';
@@ -26,6 +26,7 @@ import {
   pressButton,
   renderApp,
 } from '../../support/renderApp';
+import { getTaskTitle } from '../../support/taskTitles';
 import { joinWithCode, startHosting } from '../../support/testPhone';
 
 const CODE_PATTERN = /^[0-9A-Z]{4} [0-9A-Z]{4}$/;
@@ -221,6 +222,19 @@ describe('with the partner’s app open', () => {
     await advanceSyncCycle();
 
     expect(screen.getByText('Sam ended Team Up. Your checklist stays on this phone.')).toBeOnTheScreen();
+  });
+
+  test('renders a check-off before it hashes the table', async () => {
+    const name = getTaskTitle('contact-unit-sponsor');
+    act(() => router.navigate('/checklist'));
+    await advanceSyncCycle();
+    const hashSpy = jest.spyOn(dependencies.hasher, 'hashText');
+
+    fireEvent.press(screen.getByRole('checkbox', { name }));
+    await advanceTime(17);
+
+    expect(screen.getByRole('checkbox', { name })).toBeChecked();
+    expect(hashSpy).not.toHaveBeenCalled();
   });
 
   test('sends a changed nickname', async () => {

@@ -1,8 +1,9 @@
 import { seedHousehold } from '../../../dev/samples/support/seedHousehold';
 import { saveTaskNotes, saveTaskState } from '../../../src/services/checklist/checklistRepository';
 import { listEntries, upsertEntry } from '../../../src/services/checklist/entryRepository';
-import { readPartner } from '../../../src/services/pairing/pairingRepository';
+import { readPairing, readPartner } from '../../../src/services/pairing/pairingRepository';
 import { requireProfile } from '../../../src/services/profile/profileRepository';
+import { readTableSnapshot } from '../../../src/services/sync/stateMessages';
 import { MILLISECONDS_PER_DAY } from '../../../src/utils/calendar/isoDate';
 import { indexEntries } from '../../../src/utils/checklist/entryValues';
 import { parseTaskProgress } from '../../../src/utils/checklist/taskProgress';
@@ -17,6 +18,7 @@ import {
   readSyncStatus,
   runSyncCycle,
 } from './support/twoPhones';
+import version1Envelope from './support/version1Envelope.json';
 
 const STATE_KEY = 'task/book-lodging/state';
 const NOTES_KEY = 'task/book-lodging/notes';
@@ -211,6 +213,28 @@ describe('merging', () => {
     );
     expect(largestByteCount).toBeGreaterThan(480 * 1024);
     expect(largestByteCount).toBeLessThanOrEqual(MAX_CIPHERTEXT_BYTES);
+  });
+});
+
+describe('a recorded version 1 envelope', () => {
+  async function deliverRecordedEnvelope() {
+    const { host, joiner, envelopeStore } = await createPairedPhones();
+    joiner.terminateApp();
+    await envelopeStore.insertEnvelope(JOINER_SECRET.sendPairId, version1Envelope, false);
+    await runSyncCycle();
+    return host;
+  }
+
+  test('is merged', async () => {
+    const host = await deliverRecordedEnvelope();
+
+    expect(host.readValue(NOTES_KEY)).toBe('Büro 🏰');
+  });
+
+  test('has the digest that the receiver calculates', async () => {
+    const host = await deliverRecordedEnvelope();
+
+    expect(readPairing(host.database).partnerDigest).toBe((await readTableSnapshot(host, 'host')).digest);
   });
 });
 
