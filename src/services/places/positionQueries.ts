@@ -22,8 +22,14 @@ async function readPosition(locationProvider: LocationProvider): Promise<Positio
 /** Returns the last position that was read, or null. It never shows a prompt, and nothing is stored. */
 export function useUserPositionQuery(): Coordinates | null {
   const { locationProvider } = useDependencies();
-  const { data } = useQuery({ queryKey: positionQueryKey, queryFn: () => readPosition(locationProvider) });
-  return data?.position ?? null;
+  const { data } = useQuery({
+    queryKey: positionQueryKey,
+    queryFn: () => readPosition(locationProvider),
+    // Together these two keep a result without a position from rendering the map again.
+    placeholderData: { position: null },
+    select: ({ position }) => position,
+  });
+  return data ?? null;
 }
 
 /** Reads the position again whenever the calling screen gains focus or returns to the foreground. */
