@@ -11,14 +11,14 @@ import { useShowToast } from '../ui/ToastProvider';
 const REMOVAL_DELAY_MS = 700;
 
 type TaskToggle = {
-  /** Has a stable identity. Resolves once the write has succeeded or failed. */
+  /** Has a stable identity. Resolves once the stored state is on screen, also after a failed write. */
   toggleTask: (task: Task) => Promise<void>;
   /** The tasks that the list keeps showing although they are done. */
   recentlyDoneTaskIds: readonly string[];
   blockedTaskDialog: ReactNode;
 };
 
-/** Resolves after the next frame is drawn, so that a synchronous write does not delay that frame. */
+/** Resolves after the next frame is drawn. */
 function waitForNextFrame(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
@@ -41,32 +41,31 @@ export function useTaskToggle({ hidesDoneTasks }: { hidesDoneTasks: boolean }): 
   }, [recentlyDoneTaskIds]);
 
   const saveState = useCallback(
-    (task: Task, state: Task['state']) =>
+    async (task: Task, state: Task['state'], onSaved?: () => void) => {
+      await waitForNextFrame(); // The write is synchronous, and would delay the frame that shows the tap.
       // The query client tells the user about a rejected mutation.
-      mutateAsync({ task, state }).then(
-        () => 'saved' as const,
-        () => 'failed' as const,
-      ),
+      await mutateAsync({ task, state }).then(onSaved, () => {});
+      await waitForNextFrame(); // Queries notify their components on a timer.
+    },
     [mutateAsync],
   );
 
   const completeTask = useCallback(
     async (task: Task) => {
-      haptics.playLightImpact();
-      await waitForNextFrame();
-      if (hidesDoneTasks) setRecentlyDoneTaskIds((taskIds) => [...taskIds, task.id]);
-      const result = await saveState(task, 'done');
-      if (result === 'saved' && hidesDoneTasks) {
+      function offerUndo(): void {
         const action = { label: 'Undo', onPress: () => void saveState(task, 'open') };
+        setRecentlyDoneTaskIds((taskIds) => [...taskIds, task.id]);
         showToast({ message: `Done: ${task.title}`, action });
       }
+      haptics.playLightImpact();
+      await saveState(task, 'done', hidesDoneTasks ? offerUndo : undefined);
     },
     [haptics, hidesDoneTasks, saveState, showToast],
   );
 
   const toggleTask = useCallback(
     async (task: Task) => {
-      if (task.state !== 'open') await waitForNextFrame().then(() => saveState(task, 'open'));
+      if (task.state !== 'open') await saveState(task, 'open');
       else if (isBlocked(task)) setBlockedTask(task);
       else await completeTask(task);
     },

@@ -1,7 +1,4 @@
-import { MutationCache, notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
-
-// The default, a timer per notification, draws the results of one write over several frames.
-notifyManager.setScheduler((callback) => queueMicrotask(callback));
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /** `onMutationError` receives the error of every failed mutation that has no `onError` option of its own. */
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
