@@ -11,4 +11,4 @@ export const SUGGESTION_RECEIPT_COUNT = 10;
 export const SUGGESTION_DAY_COUNT = 7;
 
 /** On Android the receiving app can still be reading an exported file long after the share sheet has closed. */
-export const EXPORT_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+export const TEMPORARY_FILE_MAX_AGE_MS = 24 * 60 * 60 * 1000;

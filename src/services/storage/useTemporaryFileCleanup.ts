@@ -1,12 +1,16 @@
 import { useEffect } from 'react';
-import { EXPORT_MAX_AGE_MS } from '../../config/backupLimits';
+import { TEMPORARY_FILE_MAX_AGE_MS } from '../../config/backupLimits';
 import { PICKED_FILE_PATH } from '../backup/pickBackup';
 import { discardUncommittedRestore } from '../backup/stagedRestore';
 import { useDependencies } from '../dependencies';
+import type { FilePath } from '../device/fileStore';
 import { getExportPath } from '../files/exportDirectory';
 import { runCleanup } from './runCleanup';
 
-/** Deletes the files of an interrupted restore at launch, and expired exports whenever the app opens or closes. */
+/** expo-image-picker's copy of a photo, with its location metadata, stays here if the app is killed during a pick. */
+const PICKER_DIRECTORY: FilePath = 'cache/ImagePicker';
+
+/** Deletes the files of an interrupted restore at launch, and expired files whenever the app opens or closes. */
 export function useTemporaryFileCleanup(): void {
   const { appLifecycle, fileStore } = useDependencies();
 
@@ -18,10 +22,11 @@ export function useTemporaryFileCleanup(): void {
   }, [fileStore]);
 
   useEffect(() => {
-    function deleteExpiredExports(): void {
-      runCleanup(() => fileStore.deleteExpiredFiles(getExportPath(''), EXPORT_MAX_AGE_MS));
+    function deleteExpiredFiles(): void {
+      runCleanup(() => fileStore.deleteExpiredFiles(getExportPath(''), TEMPORARY_FILE_MAX_AGE_MS));
+      runCleanup(() => fileStore.deleteExpiredFiles(PICKER_DIRECTORY, TEMPORARY_FILE_MAX_AGE_MS));
     }
-    deleteExpiredExports();
-    return appLifecycle.addForegroundListener(deleteExpiredExports);
+    deleteExpiredFiles();
+    return appLifecycle.addForegroundListener(deleteExpiredFiles);
   }, [appLifecycle, fileStore]);
 }

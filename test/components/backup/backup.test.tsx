@@ -225,6 +225,15 @@ test('a form names a full disk and keeps what was typed', async () => {
   expect(screen.getByDisplayValue('42.50')).toBeOnTheScreen();
 });
 
+test('deletes the camera’s leftover file at a launch 25 hours later', async () => {
+  const { fileStore } = await openRoute('/settings', (dependencies) => {
+    dependencies.fileStore.writeFile('cache/ImagePicker/original.jpg', 'photo');
+    jest.advanceTimersByTime(25 * HOUR_MS);
+  });
+
+  expect(fileStore.hasFile('cache/ImagePicker/original.jpg')).toBe(false);
+});
+
 test.each([
   [23, true],
   [25, false],
