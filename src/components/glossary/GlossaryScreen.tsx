@@ -56,6 +56,7 @@ export function GlossaryScreen({ initialQuery = '' }: { initialQuery?: string })
         getKey={(term) => term.id}
         renderRow={(term) => <GlossaryRow term={term} guideId={findTermGuideId(term, guides, status)} />}
         initialCellCount={8}
+        hasSearchField
         scrollResetKey={query}
         emptyState={
           <EmptySearchState

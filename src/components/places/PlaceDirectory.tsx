@@ -75,6 +75,7 @@ export function PlaceDirectory({ filter, onFilterChange }: PlaceDirectoryProps):
       getKey={(place) => place.id}
       renderRow={(place) => <PlaceRow place={place} userPosition={userPosition} />}
       initialCellCount={7}
+      hasSearchField
       emptyState={
         isPending ? undefined : (
           <EmptyState {...emptyStateContent} action={{ label: 'Show all places', onPress: showAllPlaces }} />

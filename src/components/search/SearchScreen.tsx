@@ -59,6 +59,7 @@ export function SearchScreen({ initialQuery = '' }: { initialQuery?: string }): 
         getKey={({ kind, record }) => `${kind}:${record.id}`}
         renderRow={(item) => <SearchResultRow item={item} />}
         initialCellCount={10}
+        hasSearchField
         scrollResetKey={query}
         emptyState={emptyState}
       />

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { CardCell } from './Card';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -29,6 +30,8 @@ type CardListProps<Item> = {
   scrollResetKey?: string;
   /** Lets the last row scroll clear of the screen's FloatingButton. */
   hasFloatingButton?: boolean;
+  /** Lets the last row scroll clear of the keyboard. */
+  hasSearchField?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -81,6 +84,7 @@ export function CardList<Item>({
   initialCellCount,
   scrollResetKey,
   hasFloatingButton = false,
+  hasSearchField = false,
   header,
   footer,
   emptyState,
@@ -111,7 +115,7 @@ export function CardList<Item>({
       ListEmptyComponent={emptyState}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={hasSearchField ? (props) => <KeyboardAwareScrollView {...props} /> : undefined}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
     />
   );
