@@ -49,7 +49,7 @@ const TabButton = memo(function TabButton({ navigation, tab, isSelected }: TabBu
       onPress={selectTab}
       style={styles.tab}
     >
-      <Icon icon={tab.icon} color={color} size={24} />
+      <Icon icon={tab.icon} color={color} size={24} strokeWidth={isSelected ? 2.5 : 1.75} />
       <AppText variant="tabLabel" color={color}>
         {tab.title}
       </AppText>
