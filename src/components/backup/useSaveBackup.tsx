@@ -32,19 +32,21 @@ export function useSaveBackup(): SaveBackup {
     return backup;
   }
 
-  const mutation = useMutation({
+  const backupMutation = useMutation({
     mutationKey: saveBackupMutationKey,
     mutationFn: createAndShareBackup,
     onError: (error) => showToast({ message: describeSaveError(error) }),
   });
 
   function saveBackup(): void {
-    if (queryClient.isMutating({ mutationKey: saveBackupMutationKey }) === 0) mutation.mutate();
+    if (queryClient.isMutating({ mutationKey: saveBackupMutationKey }) === 0) backupMutation.mutate();
   }
 
   function renderStatusCard(): ReactNode {
-    if (mutation.isPending) return <ExportProgress percent={progressPercent} />;
-    return mutation.isSuccess ? <SaveConfirmation backup={mutation.data} onClose={mutation.reset} /> : null;
+    if (backupMutation.isPending) return <ExportProgress percent={progressPercent} />;
+    return backupMutation.isSuccess ? (
+      <SaveConfirmation backup={backupMutation.data} onClose={backupMutation.reset} />
+    ) : null;
   }
 
   return { statusCard: renderStatusCard(), saveBackup };

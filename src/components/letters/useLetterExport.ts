@@ -22,7 +22,7 @@ export function useLetterExport({
   const showToast = useShowToast();
   // `isPending` changes only with the next render, which a double tap can precede.
   const isRunningRef = useRef(false);
-  const mutation = useMutation({
+  const exportMutation = useMutation({
     mutationFn: (method: ExportMethod) => exportLetter(dependencies, document, method),
     onSuccess: onExported,
     onError: (_error, method) =>
@@ -35,11 +35,11 @@ export function useLetterExport({
   });
   return {
     isDisabled,
-    runningMethod: mutation.isPending ? mutation.variables : null,
+    runningMethod: exportMutation.isPending ? exportMutation.variables : null,
     startExport(method, onSettled) {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
-      mutation.mutate(method, { onSettled });
+      exportMutation.mutate(method, { onSettled });
     },
   };
 }
