@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
-import { clickButton, clickTab, openPreview } from '../support/previewPage';
+import { clickButton, openPreview } from '../support/previewPage';
 
 const samples = ['seedIncomingFamily'];
 
@@ -25,7 +25,8 @@ test('error boundary', async ({ page }) => {
   await openPreview(page, '/more', { samples });
   await page.evaluate(() => {
     globalThis.fakes.clock.timeZoneName = 'Invalid/Zone';
+    globalThis.fakes.appLifecycle.setForeground(true);
   });
-  await clickTab(page, 'Checklist');
+  await page.getByText('Something went wrong').waitFor();
   await captureScreen(page, 'error');
 });
