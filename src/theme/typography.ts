@@ -27,5 +27,5 @@ export type TextVariant = keyof typeof typography;
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= typography.countdown.fontSize || fontSize <= typography.tabLabel.fontSize) return 1.15;
   if (fontSize >= typography.title.fontSize) return 1.35;
-  return fontSize >= typography.subtitle.fontSize ? 1.65 : 2;
+  return fontSize >= typography.subtitle.fontSize ? 1.5 : 2;
 }
