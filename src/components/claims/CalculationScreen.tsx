@@ -16,6 +16,7 @@ import { AmountText } from '../money/AmountText';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Card, RowGroup } from '../ui/Card';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { ListRow } from '../ui/ListRow';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
@@ -71,11 +72,13 @@ export function CalculationScreen(reference: ClaimReference): ReactNode {
           </RowGroup>
         </Section>
       ))}
-      <DayResults claim={claim} />
-      <Section title="Good to know">
-        <BulletCard texts={notes} />
-      </Section>
-      <SourceNote sourceIds={sourceIds} />
+      <DeferredContent>
+        <DayResults claim={claim} />
+        <Section title="Good to know">
+          <BulletCard texts={notes} />
+        </Section>
+        <SourceNote sourceIds={sourceIds} />
+      </DeferredContent>
     </Screen>
   );
 }

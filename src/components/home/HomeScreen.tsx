@@ -12,7 +12,6 @@ import { ClaimHighlights } from '../claims/ClaimHighlights';
 import { HolidayAlert } from '../holidays/HolidayAlert';
 import { LetterHighlights } from '../letters/LetterHighlights';
 import { NotificationPermissionBanner } from '../reminders/NotificationPermissionBanner';
-import { DeferredContent } from '../ui/DeferredContent';
 import { TabHeader } from '../ui/Headers';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -62,11 +61,10 @@ export function HomeScreen(): ReactNode {
       <PlanPrompt />
       <LetterHighlights />
       <TodayTasks />
-      <DeferredContent>
-        <ClaimHighlights />
-        <NextAppointments />
-        <FeatureTiles />
-      </DeferredContent>
+
+      <ClaimHighlights />
+      <NextAppointments />
+      <FeatureTiles />
     </Screen>
   );
 }

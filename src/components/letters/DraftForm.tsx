@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useLettersQuery } from '../../services/letters/letterQueries';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailHeader } from '../ui/Headers';
 import { Screen } from '../ui/Screen';
 import { DeleteLetterButton } from './DeleteLetterButton';
@@ -53,7 +54,9 @@ export function DraftForm({ draft }: { draft: LetterDraft }): ReactNode {
       <FieldSection draft={draft} group="recipient" title="To" />
       <FieldSection draft={draft} group="details" title="Details" />
       <FieldSection draft={draft} group="move" title="Your move" />
-      <SenderSection draft={draft} />
+      <DeferredContent>
+        <SenderSection draft={draft} />
+      </DeferredContent>
     </Screen>
   );
 }
