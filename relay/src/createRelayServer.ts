@@ -34,9 +34,6 @@ export async function createRelayServer({
     // Fastify's own request logs hold the URL, and so the pairId, and the client's IP address.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
-    // Each check scans the whole body. envelopeSchema copies three known fields, so no other key is used.
-    onProtoPoisoning: 'ignore',
-    onConstructorPoisoning: 'ignore',
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
     return503OnClosing: false,
