@@ -34,6 +34,7 @@ export class SyncSession {
   private readonly firstFetchEvent: AutoResetEvent;
   private readonly failingLoops = new Set<LoopName>();
   private hasFetched = false;
+  private isPosting = false;
   /** Null from a change of the table until the send loop has hashed it. */
   private localSnapshot: TableSnapshot | null = null;
   /** The latest local table whose digest the partner has reported. While it is null, the whole table is sent. */
@@ -60,6 +61,8 @@ export class SyncSession {
 
   scheduleSend(): void {
     this.localSnapshot = null;
+    // The send loop compares the digests only after its POST, which can last until the request timeout.
+    if (this.isPosting) this.options.onStateChange({ areDigestsEqual: false });
     this.sendEvent.setEvent();
   }
 
@@ -155,10 +158,10 @@ export class SyncSession {
     const seq = incrementLastSeq(database);
     const nonce = randomSource.getRandomBytes(NONCE_BYTES);
     const envelope = encryptEnvelope(message, { secret, seq, nonce });
-    const result = await relayClient.postEnvelope(secret.sendPairId, envelope, {
-      shouldReplace: true,
-      signal,
-    });
+    this.isPosting = true;
+    const result = await relayClient
+      .postEnvelope(secret.sendPairId, envelope, { shouldReplace: true, signal })
+      .finally(() => (this.isPosting = false));
     if (result === 'stored') {
       this.lastPostedState = { deviceId, digest };
     } else {

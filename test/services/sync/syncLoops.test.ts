@@ -392,6 +392,24 @@ describe('status', () => {
     expect([host, joiner].map(readSyncStatus)).toEqual(['upToDate', 'upToDate']);
   });
 
+  test('is waiting after an edit while the response to an acknowledged POST is outstanding', async () => {
+    const { host } = await createPairedPhones();
+    const { relayClient } = host;
+    const postEnvelope = relayClient.postEnvelope.bind(relayClient);
+    jest
+      .spyOn(relayClient, 'postEnvelope')
+      .mockImplementationOnce((...parameters) =>
+        postEnvelope(...parameters).then(() => new Promise(() => {})),
+      );
+    host.writeValue(STATE_KEY, DONE_STATE);
+    await runSyncCycle();
+
+    host.writeValue(STATE_KEY, { state: 'open', doneBy: null });
+    await runSyncCycle();
+
+    expect(readSyncStatus(host)).toBe('waiting');
+  });
+
   test('is waiting while the partner’s app is closed', async () => {
     const { host, joiner } = await createPairedPhones();
     joiner.terminateApp();
