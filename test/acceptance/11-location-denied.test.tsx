@@ -30,7 +30,7 @@ test('shows no position dot when location is denied', async () => {
 test('offers the system settings when location is denied', async () => {
   const { linkOpener } = await denyLocationOnMap();
 
-  await pressButton(/Open Settings/);
+  await pressButton(/Open phone settings/);
 
   expect(linkOpener.settingsOpenCount).toBe(1);
 });

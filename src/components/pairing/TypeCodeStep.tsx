@@ -1,11 +1,11 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDependencies } from '../../services/dependencies';
 import { PAIRING_CODE_LENGTH, parsePairingCode, type PairingCodeError } from '../../utils/sync/pairingCode';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/form/TextField';
+import { useSystemSettingsAction } from '../ui/useSystemSettingsAction';
 import { PairingStep } from './PairingStep';
 
 export type TypingReason = 'chosen' | 'cameraDenied' | 'cameraFailed';
@@ -33,7 +33,7 @@ export function TypeCodeStep({
   onCode,
   onScanInstead,
 }: TypeCodeStepProps): ReactNode {
-  const { linkOpener } = useDependencies();
+  const settingsAction = useSystemSettingsAction();
   const [formatError, setFormatError] = useState<PairingCodeError | null>(null);
 
   function changeText(text: string): void {
@@ -73,7 +73,7 @@ export function TypeCodeStep({
           icon={CameraOff}
           title="Camera access is off."
           message="Typing the code works just as well."
-          action={{ label: 'Open phone settings', onPress: () => void linkOpener.openSystemSettings() }}
+          action={settingsAction}
         />
       )}
       {typingReason === 'cameraFailed' && (

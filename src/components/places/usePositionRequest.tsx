@@ -1,6 +1,5 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
-import { useDependencies } from '../../services/dependencies';
 import {
   useRequestPositionMutation,
   useUserPositionQuery,
@@ -8,6 +7,7 @@ import {
 } from '../../services/places/positionQueries';
 import type { Coordinates } from '../../utils/places/distance';
 import { Banner } from '../ui/Banner';
+import { useSystemSettingsAction } from '../ui/useSystemSettingsAction';
 
 const FAILURE_TEXT: Record<PositionFailure, { title: string; message: string }> = {
   denied: { title: 'Location is off for this app.', message: 'Allow it to see what’s near you.' },
@@ -31,11 +31,10 @@ type PositionRequest = {
 };
 
 export function usePositionRequest(): PositionRequest {
-  const { linkOpener } = useDependencies();
+  const settingsAction = useSystemSettingsAction();
   const userPosition = useUserPositionQuery();
   const requestMutation = useRequestPositionMutation();
   const failure = userPosition ? undefined : requestMutation.data?.failure;
-  const settingsAction = { label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() };
   return {
     userPosition,
     isLocating: requestMutation.isPending,

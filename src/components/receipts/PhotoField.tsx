@@ -5,7 +5,6 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_PHOTOS_PER_RECEIPT } from '../../config/moneyLimits';
-import { useDependencies } from '../../services/dependencies';
 import type { PhotoSource } from '../../services/device/photoPicker';
 import type { PickPhotoMutation } from '../../services/receipts/usePickPhotoMutation';
 import { spacing } from '../../theme/dimensions';
@@ -13,6 +12,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/form/Field';
 import type { Option } from '../ui/options';
+import { useSystemSettingsAction } from '../ui/useSystemSettingsAction';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const SOURCE_OPTIONS: Option<PhotoSource>[] = [
@@ -33,7 +33,7 @@ export function PhotoField({
   errorMessage,
   pickPhotoMutation,
 }: PhotoFieldProps): ReactNode {
-  const { linkOpener } = useDependencies();
+  const settingsAction = useSystemSettingsAction();
   const isFull = photoPaths.length >= MAX_PHOTOS_PER_RECEIPT;
   const pendingSource = pickPhotoMutation.isPending ? pickPhotoMutation.variables : null;
 
@@ -81,7 +81,7 @@ export function PhotoField({
           icon={CameraOff}
           title="The camera is off for this app."
           message="Choose a photo instead, or save without one."
-          action={{ label: 'Open Settings', onPress: () => void linkOpener.openSystemSettings() }}
+          action={settingsAction}
         />
       )}
       {pickPhotoMutation.data?.status === 'unavailable' && (

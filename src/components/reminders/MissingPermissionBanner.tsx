@@ -1,15 +1,15 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
-import { useDependencies } from '../../services/dependencies';
 import {
   useNotificationPermissionQuery,
   useRequestNotificationPermissionMutation,
 } from '../../services/reminders/permissionQueries';
 import { Banner } from '../ui/Banner';
+import { useSystemSettingsAction } from '../ui/useSystemSettingsAction';
 
 /** `message` names what the user is missing. Renders nothing while notifications are allowed. */
 export function MissingPermissionBanner({ message }: { message: string }): ReactNode {
-  const { linkOpener } = useDependencies();
+  const settingsAction = useSystemSettingsAction();
   const permission = useNotificationPermissionQuery();
   const requestPermissionMutation = useRequestNotificationPermissionMutation();
   if (permission === undefined || permission === 'granted') return null;
@@ -17,6 +17,6 @@ export function MissingPermissionBanner({ message }: { message: string }): React
   const action =
     permission === 'requestable'
       ? { label: 'Allow notifications', onPress: () => requestPermissionMutation.mutate() }
-      : { label: 'Open phone settings', onPress: () => void linkOpener.openSystemSettings() };
+      : settingsAction;
   return <Banner icon={BellOff} title="Notifications are off." message={message} action={action} />;
 }

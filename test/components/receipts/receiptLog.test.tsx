@@ -114,7 +114,7 @@ describe('photos', () => {
     await startReceipt('5');
     dependencies.photoPicker.isCameraDenied = true;
     await pressButton('Take photo');
-    await pressButton(/Open Settings/);
+    await pressButton(/Open phone settings/);
 
     expect(dependencies.linkOpener.settingsOpenCount).toBe(1);
   });
