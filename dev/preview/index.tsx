@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '../../src/components/AppRoot';
 import { FontScaleContext } from '../../src/theme/useIsLargeText';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
+import { installIdleCallback } from '../fakes/installIdleCallback';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { openPreviewDatabase, openPreviewFileStore } from './previewStorage';
 import { seedSamples } from './seedSamples';
@@ -32,4 +33,5 @@ async function startPreview(): Promise<void> {
   ));
 }
 
+installIdleCallback();
 void startPreview();

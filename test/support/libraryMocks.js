@@ -13,6 +13,4 @@ jest.mock('react-native/Libraries/Lists/FlatList', () => {
   };
 });
 
-// React Native defines these globals, and its Jest preset does not.
-globalThis.requestIdleCallback = (callback) => setTimeout(callback);
-globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
+require('../../dev/fakes/installIdleCallback').installIdleCallback();

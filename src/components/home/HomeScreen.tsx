@@ -61,7 +61,6 @@ export function HomeScreen(): ReactNode {
       <PlanPrompt />
       <LetterHighlights />
       <TodayTasks />
-
       <ClaimHighlights />
       <NextAppointments />
       <FeatureTiles />
