@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { spacing } from '../../theme/dimensions';
+import { SCREEN_MARGIN, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -25,5 +25,5 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.background },
-  content: { flexGrow: 1, paddingVertical: spacing.xxl },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xxl },
 }));
