@@ -234,6 +234,7 @@ describe('with the partner’s app open', () => {
     await advanceTime(17);
 
     expect(screen.getByRole('checkbox', { name })).toBeChecked();
+    expect(screen.getByText(/Done by you/)).toBeOnTheScreen();
     expect(hashSpy).not.toHaveBeenCalled();
   });
 
