@@ -4,7 +4,12 @@ import { useToday } from '../../services/time/useClockValue';
 import { radii, spacing } from '../../theme/dimensions';
 import { createThemedStyles } from '../../theme/useTheme';
 import { formatLongDate } from '../../utils/calendar/formatDate';
-import { calculateCountdown, formatCountdown, type Countdown } from '../../utils/checklist/countdown';
+import {
+  calculateCountdown,
+  formatCountdown,
+  KEY_DAY_TITLES,
+  type Countdown,
+} from '../../utils/checklist/countdown';
 import type { Move } from '../../utils/checklist/household';
 import type { ProgressCounts } from '../../utils/checklist/taskSections';
 import { Landscape } from '../illustrations/Landscape';
@@ -33,9 +38,10 @@ function describeCountdown(countdown: Countdown, dateText: string): CountdownTex
         headline: countdown.dayCount === 1 ? 'day to go' : 'days to go',
       };
     case 'today':
-      return isArrival
-        ? { caption: 'Willkommen! You made it.', headline: 'Arrival day' }
-        : { caption: 'Auf Wiedersehen, and safe travels.', headline: 'Departure day' };
+      return {
+        caption: isArrival ? 'Willkommen! You made it.' : 'Auf Wiedersehen, and safe travels.',
+        headline: KEY_DAY_TITLES[countdown.event],
+      };
     case 'after':
       return {
         caption: `${isArrival ? 'Arrived' : 'Left'} ${dateText}`,
