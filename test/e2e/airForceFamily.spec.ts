@@ -4,6 +4,7 @@ import { startRelay } from '../support/startRelay';
 import { HOST_IDENTITY, JOINER_IDENTITY } from '../support/teamUpPage';
 import { completeOnboarding } from './support/completeOnboarding';
 import { pairPages } from './support/pairPages';
+import { findText } from './support/screenLocators';
 
 /*
  * Two adults and children aged 13 and 8 get 100% + 35% + 25% = 160% of the $228 lodging and $126 meals rates:
@@ -46,7 +47,7 @@ async function fileClaim(page, claimNumber) {
   await findControl(page, 'textbox', 'Amount').fill(billAmount);
   await findControl(page, 'radio', currency).click();
   await clickButton(page, 'Save');
-  await expect(page.getByText(expectedAmount, { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(findText(page, expectedAmount, { exact: true })).toBeVisible();
   await clickButton(page, 'Mark filed');
   await clickButton(page, 'Back');
 }

@@ -3,6 +3,7 @@ import { SAMPLE_PHOTO_BYTES } from '../../dev/samples/support/samplePhoto';
 import { clickButton, clickTab, findControl, openPreview, pickValue } from '../support/previewPage';
 import { readZipEntries } from '../support/readZipEntries';
 import { completeOnboarding } from './support/completeOnboarding';
+import { findText } from './support/screenLocators';
 
 // Three people 12 or over and one child at a per diem of $246, with a €42.50 dinner on every fifth day.
 //
@@ -64,7 +65,7 @@ function listReminders(page) {
 }
 
 async function expectText(page, text) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await expect(findText(page, text).last()).toBeVisible();
 }
 
 test('a civilian family logs 75 days of TQSA, changes phones on day 58 and exports three claims', async ({

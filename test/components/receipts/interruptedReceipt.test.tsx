@@ -1,28 +1,10 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { hasPhotoFile, PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
-import {
-  advanceTime,
-  createTestDependencies,
-  enterText,
-  pressButton,
-  renderApp,
-} from '../../support/renderApp';
+import { openLog, startReceipt } from '../../support/receiptSteps';
+import { advanceTime, enterText, pressButton, renderApp } from '../../support/renderApp';
 
 let dependencies;
-
-async function openLog(...seeds) {
-  dependencies = await createTestDependencies({ household: {}, now: '2027-06-20T12:30+02:00' });
-  for (const seed of seeds) seedReceipt(dependencies, seed);
-  await renderApp(dependencies, '/money?section=receipts');
-}
-
-async function startReceipt(amount) {
-  await openLog();
-  await pressButton('Add a receipt');
-  await enterText('Amount', amount);
-}
 
 async function setForeground(isForeground) {
   act(() => dependencies.appLifecycle.setForeground(isForeground));
@@ -53,7 +35,7 @@ function countStoredPhotos() {
 }
 
 test('reopens the form with its typed values', async () => {
-  await startReceipt('18,8');
+  dependencies = await startReceipt('18,8');
   await enterText('Note', 'Bäckerei');
 
   await restartFromBackground();
@@ -63,7 +45,7 @@ test('reopens the form with its typed values', async () => {
 });
 
 test('attaches the pending photo to a form in which nothing was typed yet', async () => {
-  await startReceipt('');
+  dependencies = await startReceipt('');
   await openCamera();
 
   await restartFromBackground({ hasPendingPhoto: true });
@@ -72,7 +54,7 @@ test('attaches the pending photo to a form in which nothing was typed yet', asyn
 });
 
 test('saves an earlier unsaved photo together with the pending one', async () => {
-  await startReceipt('5');
+  dependencies = await startReceipt('5');
   await pressButton('Take photo');
   await openCamera();
 
@@ -83,7 +65,7 @@ test('saves an earlier unsaved photo together with the pending one', async () =>
 });
 
 test('asks for the photo again if the system did not keep it', async () => {
-  await startReceipt('5');
+  dependencies = await startReceipt('5');
   await openCamera();
 
   await restartFromBackground({ hasPendingPhoto: false });
@@ -92,7 +74,7 @@ test('asks for the photo again if the system did not keep it', async () => {
 });
 
 test('updates the receipt that was being edited', async () => {
-  await openLog({ id: 'dinner' });
+  dependencies = await openLog({ id: 'dinner' });
   await pressButton(/Dinner/);
   await enterText('Amount', '7');
 
@@ -103,7 +85,7 @@ test('updates the receipt that was being edited', async () => {
 });
 
 test('reopens the form again after a second interruption', async () => {
-  await startReceipt('5');
+  dependencies = await startReceipt('5');
 
   await restartFromBackground();
   await restartFromBackground();
@@ -112,7 +94,7 @@ test('reopens the form again after a second interruption', async () => {
 });
 
 test('asks before the reopened form is discarded', async () => {
-  await startReceipt('5');
+  dependencies = await startReceipt('5');
   await restartFromBackground();
 
   await pressButton('Close');
@@ -121,7 +103,7 @@ test('asks before the reopened form is discarded', async () => {
 });
 
 test('deletes the photos of a reopened form that is discarded', async () => {
-  await startReceipt('5');
+  dependencies = await startReceipt('5');
   await pressButton('Take photo');
   await restartFromBackground();
 
@@ -133,7 +115,7 @@ test('deletes the photos of a reopened form that is discarded', async () => {
 
 describe('opens no form at launch', () => {
   test('after the reopened form was saved', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     await restartFromBackground();
     await pressButton('Save');
 
@@ -143,7 +125,7 @@ describe('opens no form at launch', () => {
   });
 
   test('after the app returned from the background and the form was saved', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     await setForeground(false);
     await setForeground(true);
     await pressButton('Save');
@@ -154,7 +136,7 @@ describe('opens no form at launch', () => {
   });
 
   test('if the interrupted form had no changes', async () => {
-    await startReceipt('');
+    dependencies = await startReceipt('');
 
     await restartFromBackground();
 

@@ -1,31 +1,11 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { seedReceipt } from '../../../dev/samples/support/seedReceipt';
 import { PHOTO_DIRECTORY } from '../../../src/services/receipts/photoStorage';
 import { listPhotoPaths, listReceipts } from '../../../src/services/receipts/receiptRepository';
-import {
-  advanceTime,
-  createTestDependencies,
-  enterText,
-  pickValue,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import { openLog, startReceipt } from '../../support/receiptSteps';
+import { advanceTime, enterText, pickValue, pressButton, pressControl } from '../../support/renderApp';
 
 let dependencies;
-
-async function openLog(...seeds) {
-  dependencies = await createTestDependencies({ household: {}, now: '2027-06-20T12:30+02:00' });
-  for (const seed of seeds) seedReceipt(dependencies, seed);
-  await renderApp(dependencies, '/money?section=receipts');
-}
-
-async function startReceipt(amount) {
-  await openLog();
-  await pressButton('Add a receipt');
-  await enterText('Amount', amount);
-}
 
 async function discardForm() {
   await pressButton('Close');
@@ -41,7 +21,7 @@ function listPhotoFiles() {
 
 describe('entries', () => {
   test('needs only the amount for today’s lunch', async () => {
-    await startReceipt('18,80');
+    dependencies = await startReceipt('18,80');
     await pressButton('Save');
 
     expect(listReceipts(dependencies.database)).toMatchObject([
@@ -50,7 +30,7 @@ describe('entries', () => {
   });
 
   test('shows a day’s total per currency', async () => {
-    await openLog(
+    dependencies = await openLog(
       { amountCents: 16_900 },
       { amountCents: 1880, currency: 'EUR' },
       { amountCents: 4250, currency: 'EUR' },
@@ -60,7 +40,7 @@ describe('entries', () => {
   });
 
   test('splits a hotel bill over its nights', async () => {
-    await startReceipt('100');
+    dependencies = await startReceipt('100');
     await pressControl('radio', 'Lodging');
     await pickValue('First night', '2027-06-17');
     await enterText('Nights on this bill', '3');
@@ -70,13 +50,16 @@ describe('entries', () => {
   });
 
   test('keeps today in view by collapsing the nights ahead', async () => {
-    await openLog({ kind: 'lodging', date: '2027-06-20', nightCount: 10 });
+    dependencies = await openLog({ kind: 'lodging', date: '2027-06-20', nightCount: 10 });
 
     expect(screen.getByRole('button', { name: 'Show 9 days ahead' })).toBeOnTheScreen();
   });
 
   test('names the limit in the open form when an edit moves an entry to a full day', async () => {
-    await openLog(...Array(10).fill({ date: '2027-06-15' }), { kind: 'laundry', date: '2027-06-16' });
+    dependencies = await openLog(...Array(10).fill({ date: '2027-06-15' }), {
+      kind: 'laundry',
+      date: '2027-06-16',
+    });
 
     await pressButton(/Laundry/);
     await pickValue('Date', '2027-06-15');
@@ -86,7 +69,7 @@ describe('entries', () => {
   });
 
   test('renders only a window of a long log', async () => {
-    await openLog(...Array(10).fill({ kind: 'lodging', date: '2027-01-01', nightCount: 90 }));
+    dependencies = await openLog(...Array(10).fill({ kind: 'lodging', date: '2027-01-01', nightCount: 90 }));
 
     expect(screen.getAllByText('Lodging').length).toBeLessThan(300);
   });
@@ -94,7 +77,7 @@ describe('entries', () => {
 
 describe('photos', () => {
   test('opens a photo full screen', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     await pressButton('Take photo');
     await pressButton('View photo 1');
 
@@ -102,7 +85,7 @@ describe('photos', () => {
   });
 
   test('saves the entry when the camera is denied', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     dependencies.photoPicker.isCameraDenied = true;
     await pressButton('Take photo');
     await pressButton('Save');
@@ -111,7 +94,7 @@ describe('photos', () => {
   });
 
   test('leads to the system settings when the camera is denied', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     dependencies.photoPicker.isCameraDenied = true;
     await pressButton('Take photo');
     await pressButton(/Open phone settings/);
@@ -120,7 +103,7 @@ describe('photos', () => {
   });
 
   test('does not save without a photo that is still being processed', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     dependencies.photoPicker.pickPhoto = () => new Promise(() => {});
     await pressButton('Take photo');
     await pressButton('Save');
@@ -129,7 +112,7 @@ describe('photos', () => {
   });
 
   test('does not bring back a photo that was removed while another was being processed', async () => {
-    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+    dependencies = await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
     let resolvePick;
     dependencies.photoPicker.pickPhoto = () => new Promise((resolve) => (resolvePick = resolve));
     await pressButton(/Dinner/);
@@ -144,14 +127,14 @@ describe('photos', () => {
   });
 
   test('offers no sixth photo', async () => {
-    await openLog({ photoCount: 5 });
+    dependencies = await openLog({ photoCount: 5 });
     await pressButton(/Dinner/);
 
     expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
   });
 
   test('leaves no file behind a discarded form', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     await pressButton('Take photo');
     await discardForm();
 
@@ -159,7 +142,7 @@ describe('photos', () => {
   });
 
   test('leaves only the new file after a photo is replaced', async () => {
-    await openLog({ photoCount: 1 });
+    dependencies = await openLog({ photoCount: 1 });
     await pressButton(/Dinner/);
     await pressButton('View photo 1');
     await pressButton('Remove photo');
@@ -170,7 +153,7 @@ describe('photos', () => {
   });
 
   test('keeps a removed photo when the form is discarded', async () => {
-    await openLog({ photoCount: 1 });
+    dependencies = await openLog({ photoCount: 1 });
     await pressButton(/Dinner/);
     await pressButton('View photo 1');
     await pressButton('Remove photo');
@@ -180,7 +163,7 @@ describe('photos', () => {
   });
 
   test('keeps an unsaved photo when a second form closes on top of the first', async () => {
-    await startReceipt('5');
+    dependencies = await startReceipt('5');
     await pressButton('Take photo');
 
     await act(async () => router.push('/forms/receipt'));
@@ -190,7 +173,7 @@ describe('photos', () => {
   });
 
   test('brings the photo back on Undo', async () => {
-    await openLog({ photoCount: 1 });
+    dependencies = await openLog({ photoCount: 1 });
     await pressButton(/Dinner/);
     await pressButton('Delete receipt');
     await pressButton('Undo');
@@ -200,7 +183,7 @@ describe('photos', () => {
   });
 
   test('flags a photo whose file is gone', async () => {
-    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+    dependencies = await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
 
     expect(screen.getByText('Photo missing')).toBeOnTheScreen();
   });
@@ -208,7 +191,7 @@ describe('photos', () => {
 
 describe('export', () => {
   test('says how many photos it had to leave out', async () => {
-    await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
+    dependencies = await openLog({ photoPaths: ['receipt-photos/gone.jpg'] });
     await pressButton('Export receipts');
 
     expect(
@@ -217,7 +200,7 @@ describe('export', () => {
   });
 
   test('shares one ZIP when retried after a full disk', async () => {
-    await openLog({ photoCount: 1 });
+    dependencies = await openLog({ photoCount: 1 });
     dependencies.fileStore.isDiskFull = true;
     await pressButton('Export receipts');
     dependencies.fileStore.isDiskFull = false;

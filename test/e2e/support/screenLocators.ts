@@ -1,6 +1,6 @@
 /** Ignores the screens below the current one, which stay in the DOM. */
-export function findText(page, text) {
-  return page.getByText(text).filter({ visible: true });
+export function findText(page, text, options = {}) {
+  return page.getByText(text, options).filter({ visible: true });
 }
 
 /** Returns the pressable row whose title is `title`. */
