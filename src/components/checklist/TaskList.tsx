@@ -69,7 +69,7 @@ const TaskSections = memo(function TaskSections({
   const { taskSections } = useContent();
   const role = useProfileQuery()?.role ?? null;
   const statusContext = useTaskStatusContext();
-  // Groups that start unfinished stay expanded, so the last check-off does not collapse one under the thumb.
+  // A group that starts with open tasks stays expanded, so its last check-off causes no layout shift.
   const [expandedGroupIds, setExpandedGroupIds] = useState(
     () => new Set(tasks.filter(isOpenForAnyone).map((task) => task.sectionId)),
   );

@@ -35,13 +35,13 @@ export function ContentSettings(): ReactNode {
   const { version, publishedAt } = useContent();
   const lastCheck = useLastCheckQuery();
   const lastCheckText = useClockValue((clock) => describeLastCheck(lastCheck, clock));
-  const refresh = useRefreshContentMutation();
-  const notice = REFRESH_NOTICES[refresh.data ?? lastCheck?.result ?? 'notDue'];
+  const refreshMutation = useRefreshContentMutation();
+  const notice = REFRESH_NOTICES[refreshMutation.data ?? lastCheck?.result ?? 'notDue'];
   // An earlier check's result is shown only if it was a problem.
-  const isNoticeVisible = refresh.isSuccess || (refresh.isIdle && notice?.tone === 'warning');
+  const isNoticeVisible = refreshMutation.isSuccess || (refreshMutation.isIdle && notice?.tone === 'warning');
 
   function checkForUpdates(): void {
-    if (!refresh.isPending) refresh.mutate(undefined, { onSuccess: announceResult });
+    if (!refreshMutation.isPending) refreshMutation.mutate(undefined, { onSuccess: announceResult });
   }
 
   return (
@@ -59,8 +59,10 @@ export function ContentSettings(): ReactNode {
         <ListRow
           icon={RefreshCw}
           title="Check for updates"
-          subtitle={refresh.isPending ? 'Checking…' : lastCheckText}
-          trailing={refresh.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+          subtitle={refreshMutation.isPending ? 'Checking…' : lastCheckText}
+          trailing={
+            refreshMutation.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null
+          }
           onPress={checkForUpdates}
         />
       </RowGroup>

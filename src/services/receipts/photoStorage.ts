@@ -27,7 +27,7 @@ export function hasMissingPhoto(fileStore: FileStore, { photoPaths }: Receipt): 
   return photoPaths.some((photoPath) => !hasPhotoFile(fileStore, photoPath));
 }
 
-/** Deletes each photo that belongs to no saved or interrupted receipt, which includes those of an open form. */
+/** Deletes each photo that no saved or interrupted receipt references, including an open form's unsaved photos. */
 export function deleteOrphanPhotos({
   database,
   fileStore,
